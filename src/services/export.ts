@@ -1,0 +1,7 @@
+export interface RatingPrompter {
+  requestRating(): Promise<void>;
+}
+
+export interface ExportServices {
+  readonly ratingPrompter: RatingPrompter;
+}
