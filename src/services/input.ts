@@ -5,7 +5,7 @@ import type { Unsubscribe } from './subscription';
 export interface HardwareKeys {
   /** The label of the modifier that `KeyPress.hasCommand` stands for. */
   readonly commandKeyLabel: '⌘' | 'Ctrl';
-  /** `listener` returns true if it handled the key. */
+  /** The latest `listener` runs first, and returns true if it handled the key. */
   subscribe(listener: (keyPress: KeyPress) => boolean): Unsubscribe;
   /** Takes the key focus back. Call it after a text field has lost the focus. */
   resumeListening(): void;

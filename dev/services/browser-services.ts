@@ -1,0 +1,29 @@
+import type { Services } from '@/services/services';
+
+import appConfig from '../../app.json';
+import { createExportServices } from './export-services';
+import { createBackButton, createHardwareKeys, softKeyboard } from './input';
+import { createIncomingFiles, filePicker } from './source-files';
+import { assetReader, createFileStore, keyValueStore } from './storage';
+import { clipboard, createAppLocale, createScreenReader, keepAwake, systemUi } from './system';
+
+export function createBrowserServices(): Services {
+  return {
+    ...createExportServices(),
+    appVersion: appConfig.expo.version,
+    filePicker,
+    incomingFiles: createIncomingFiles(),
+    documentStore: createFileStore('loggia-documents'),
+    cacheStore: createFileStore('loggia-cache'),
+    keyValueStore,
+    assetReader,
+    hardwareKeys: createHardwareKeys(),
+    softKeyboard,
+    backButton: createBackButton(),
+    appLocale: createAppLocale(),
+    systemUi,
+    screenReader: createScreenReader(),
+    clipboard,
+    keepAwake,
+  };
+}
