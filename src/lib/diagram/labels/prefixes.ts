@@ -1,0 +1,129 @@
+import type { DiagramNode } from '@/lib/model/diagram-content';
+import { RELATIONSHIP_TYPES } from '@/lib/model/element-types';
+import type { Model, View } from '@/lib/model/model';
+
+import {
+  createConceptSubject,
+  createItemSubject,
+  createViewSubject,
+  type DiagramItem,
+  getConcept,
+  isNode,
+  type Subject,
+} from './subject';
+
+/** Returns what `prefix` refers to from `item`, or `undefined` if there is no such object. */
+export type PrefixResolver = (item: DiagramItem, prefix: string) => Subject | undefined;
+
+interface Link {
+  readonly kind: string;
+  readonly sourceId: string;
+  readonly targetId: string;
+}
+
+/** Maps `KIND:END:ID` to the ID at the other end of the first such link. */
+type NeighborIndex = ReadonlyMap<string, string>;
+
+const PLAIN_CONNECTION_KIND = 'connection';
+
+const PREFIXES: ReadonlySet<string> = new Set([
+  ...['', 'model', 'view', 'mfolder', 'vfolder', 'parent', 'source', 'target'],
+  ...[PLAIN_CONNECTION_KIND, ...RELATIONSHIP_TYPES].flatMap((kind) => [`${kind}:source`, `${kind}:target`]),
+]);
+
+const neighborIndexByModel = new WeakMap<Model, NeighborIndex>();
+
+export function isPrefix(text: string): boolean {
+  return PREFIXES.has(text);
+}
+
+function indexNeighbors(links: readonly Link[]): NeighborIndex {
+  const neighborIds = new Map<string, string>();
+  for (const { kind, sourceId, targetId } of [...links].reverse()) {
+    neighborIds.set(`${kind}:source:${targetId}`, sourceId);
+    neighborIds.set(`${kind}:target:${sourceId}`, targetId);
+  }
+  return neighborIds;
+}
+
+function getModelNeighbors(model: Model): NeighborIndex {
+  const neighborIds =
+    neighborIndexByModel.get(model) ??
+    indexNeighbors(
+      Array.from(model.relationships.values(), ({ type, sourceId, targetId }) => ({
+        kind: type,
+        sourceId,
+        targetId,
+      })),
+    );
+  neighborIndexByModel.set(model, neighborIds);
+  return neighborIds;
+}
+
+function indexViewNeighbors(model: Model, view: View): NeighborIndex {
+  return indexNeighbors(
+    view.connections.map((connection) => ({
+      kind: getConcept(model, connection)?.type ?? PLAIN_CONNECTION_KIND,
+      sourceId: connection.sourceId,
+      targetId: connection.targetId,
+    })),
+  );
+}
+
+export function createPrefixResolver(model: Model, view: View): PrefixResolver {
+  const itemsById = new Map<string, DiagramItem>(view.connections.map((item) => [item.id, item]));
+  const parentsById = new Map<string, DiagramNode>();
+  const pendingNodes = [...view.nodes];
+  for (let node = pendingNodes.pop(); node; node = pendingNodes.pop()) {
+    itemsById.set(node.id, node);
+    for (const child of node.children) {
+      parentsById.set(child.id, node);
+      pendingNodes.push(child);
+    }
+  }
+  let viewNeighbors: NeighborIndex | undefined;
+
+  function findItem(id: string | undefined): Subject | undefined {
+    const item = id === undefined ? undefined : itemsById.get(id);
+    return item && createItemSubject(model, item);
+  }
+
+  function findFolder(folderId: string | null | undefined): Subject | undefined {
+    const folder = folderId ? model.folders.get(folderId) : undefined;
+    return folder && { item: folder, typeLabel: 'Folder' };
+  }
+
+  function findNeighbor(item: DiagramItem, prefix: string): Subject | undefined {
+    viewNeighbors ??= indexViewNeighbors(model, view);
+    const viewNeighbor = findItem(viewNeighbors.get(`${prefix}:${item.id}`));
+    const concept = getConcept(model, item);
+    if (viewNeighbor || !concept) return viewNeighbor;
+
+    const neighborId = getModelNeighbors(model).get(`${prefix}:${concept.id}`) ?? '';
+    const neighbor = model.elements.get(neighborId) ?? model.relationships.get(neighborId);
+    return neighbor && createConceptSubject(neighbor);
+  }
+
+  return (item, prefix) => {
+    switch (prefix) {
+      case '':
+        return createItemSubject(model, item);
+      case 'model':
+        return { item: model, typeLabel: 'ArchiMate Model' };
+      case 'view':
+        return createViewSubject(view);
+      case 'mfolder':
+        return findFolder(createItemSubject(model, item).folderId);
+      case 'vfolder':
+        return findFolder(view.folderId);
+      case 'parent':
+        return isNode(item) ? (findItem(parentsById.get(item.id)?.id) ?? createViewSubject(view)) : undefined;
+      case 'source':
+        return isNode(item) ? undefined : findItem(item.sourceId);
+      case 'target':
+        return isNode(item) ? undefined : findItem(item.targetId);
+      default:
+        return findNeighbor(item, prefix);
+    }
+  };
+}
