@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@exodus/bytes',
   'linebreak',
+  'unicode-trie',
   'make-plural',
 ];
 

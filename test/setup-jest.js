@@ -19,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...listLayout, height: 44 }),
   };
 });
+
+// Where Buffer exists, @exodus/bytes expects Node's TextDecoder. Expo installs one that handles UTF-8 only.
+globalThis.TextDecoder = require('node:util').TextDecoder;
