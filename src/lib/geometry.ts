@@ -74,3 +74,26 @@ export function getUnion(a: Rect, b: Rect): Rect {
     height: Math.max(a.y + a.height, b.y + b.height) - y,
   };
 }
+
+export function getDistance(a: Point, b: Point): number {
+  return Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
+}
+
+/** Returns `start` for a `fraction` of 0 and `end` for 1. */
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/** `points` must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
+  let { x: left, y: top } = points[0];
+  let { x: right, y: bottom } = points[0];
+  for (let index = 1; index < points.length; index++) {
+    const { x, y } = points[index];
+    if (x < left) left = x;
+    else if (x > right) right = x;
+    if (y < top) top = y;
+    else if (y > bottom) bottom = y;
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
