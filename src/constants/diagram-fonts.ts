@@ -10,3 +10,8 @@ export const DiagramFontAssets = {
   Arimo_700Bold,
   Arimo_700Bold_Italic,
 };
+
+export function getDiagramFontFamily(isBold: boolean, isItalic: boolean): keyof typeof DiagramFontAssets {
+  if (isBold) return isItalic ? 'Arimo_700Bold_Italic' : 'Arimo_700Bold';
+  return isItalic ? 'Arimo_400Regular_Italic' : 'Arimo_400Regular';
+}
