@@ -1,0 +1,121 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DurationMs, Spacing } from '@/constants/theme';
+import { useDismiss } from '@/hooks/use-dismiss';
+import { useKeyboardHeight } from '@/store/keyboard-store';
+import { useTranslator } from '@/store/language-store';
+import { useTheme } from '@/store/theme-store';
+
+import { Overlay } from './overlay';
+import type { PanelProps } from './panel-props';
+import { PanelSurface } from './panel-surface';
+
+const HALF_HEIGHT_RATIO = 0.5;
+const MAX_WIDTH = 640;
+const ENTRY_OFFSET = 48;
+const CLOSE_DISTANCE = 96;
+/** A released sheet behaves as if the drag went on at its final speed for this long. */
+const PROJECTION_SECONDS = 0.12;
+const TIMING = { duration: DurationMs.move, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps extends PanelProps {
+  /** A `half` sheet has no backdrop and can be dragged to full height. The others are modal. */
+  height: 'content' | 'half' | 'full';
+  /** False keeps a stray tap on the backdrop from cancelling running work. */
+  closesOnBackdrop?: boolean;
+}
+
+export function getHalfSheetHeight(windowHeight: number): number {
+  return Math.round(windowHeight * HALF_HEIGHT_RATIO);
+}
+
+/** A draggable bottom sheet. Its content ends above the keyboard and the home indicator. */
+export function Sheet({
+  height,
+  closesOnBackdrop = true,
+  header,
+  children,
+  ...surfaceProps
+}: SheetProps): ReactNode {
+  const { onClose } = surfaceProps;
+  const { t } = useTranslator();
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const windowHeight = useWindowDimensions().height;
+  const [isExpanded, setIsExpanded] = useState(false);
+  useDismiss(onClose);
+
+  const fullHeight = windowHeight - safeArea.top - Spacing.md;
+  const minHeight = height === 'half' ? getHalfSheetHeight(windowHeight) : fullHeight;
+  const maxLift = fullHeight - minHeight;
+  // The distance of the top edge above its lowest resting position. A negative value slides the sheet down.
+  const lift = useSharedValue(-ENTRY_OFFSET);
+  useEffect(() => lift.set(withTiming(isExpanded ? maxLift : 0, TIMING)), [lift, isExpanded, maxLift]);
+
+  const drag = Gesture.Pan()
+    .activeOffsetY([-8, 8])
+    .onChange((event) => lift.set(Math.min(lift.get() - event.changeY, maxLift)))
+    .onEnd((event) => {
+      const projectedLift = lift.get() - event.velocityY * PROJECTION_SECONDS;
+      const shouldExpand = maxLift > 0 && projectedLift > maxLift / 2;
+      if (projectedLift < -CLOSE_DISTANCE && closesOnBackdrop) {
+        scheduleOnRN(onClose);
+        return;
+      }
+      lift.set(withTiming(shouldExpand ? maxLift : 0, TIMING));
+      scheduleOnRN(setIsExpanded, shouldExpand);
+    });
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const transform = [{ translateY: Math.max(-lift.get(), 0) }];
+    return height === 'content' ? { transform } : { transform, height: minHeight + Math.max(lift.get(), 0) };
+  });
+  const handle = <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+
+  return (
+    <Overlay
+      isModal={height !== 'half'}
+      onBackdropPress={closesOnBackdrop ? onClose : undefined}
+      style={styles.host}
+    >
+      <PanelSurface
+        {...surfaceProps}
+        style={[
+          styles.sheet,
+          { maxHeight: fullHeight, paddingBottom: Math.max(safeArea.bottom, keyboardHeight) },
+          animatedStyle,
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            {height === 'half' ? (
+              <Pressable
+                role="button"
+                aria-label={t(isExpanded ? 'common.collapsePanel' : 'common.expandPanel')}
+                onPress={() => setIsExpanded(!isExpanded)}
+              >
+                {handle}
+              </Pressable>
+            ) : (
+              handle
+            )}
+            {header}
+          </View>
+        </GestureDetector>
+        {children}
+      </PanelSurface>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: { width: '100%', maxWidth: MAX_WIDTH, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: Spacing.sm, borderRadius: 3 },
+});

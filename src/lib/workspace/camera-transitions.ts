@@ -1,0 +1,57 @@
+import { panViewport, type Viewport, zoomViewport } from '../diagram/viewport';
+import { getCenter, type Point, type Size } from '../geometry';
+import { type Camera, FITTED_CAMERA } from './camera';
+import type { CanvasInset } from './canvas-insets';
+import { getCurrentEntry } from './history';
+import { getCanvasFrame, getCurrentScene, updateCamera, type WorkspaceState } from './workspace-state';
+
+export function fitView(state: WorkspaceState): WorkspaceState {
+  return updateCamera(state, FITTED_CAMERA);
+}
+
+export function restoreCamera(state: WorkspaceState, camera: Camera): WorkspaceState {
+  return updateCamera(state, camera);
+}
+
+/** Records a viewport that the user chose, which ends both fitting and following an item. */
+export function moveViewport(state: WorkspaceState, viewport: Viewport): WorkspaceState {
+  return updateCamera(state, { viewport, isFitted: false, focus: null });
+}
+
+/** Zooms about `focalPoint`, or else about the center of the visible rectangle. */
+export function zoomTo(state: WorkspaceState, zoom: number, focalPoint?: Point): WorkspaceState {
+  const { viewport } = getCurrentEntry(state.history).camera;
+  const { size, visibleRect } = getCanvasFrame(state);
+  return viewport
+    ? moveViewport(state, zoomViewport(viewport, zoom, focalPoint ?? getCenter(visibleRect), size))
+    : state;
+}
+
+const ZOOM_STEP_FACTOR = 1.25;
+
+export function stepZoom(state: WorkspaceState, step: -1 | 1): WorkspaceState {
+  const { viewport } = getCurrentEntry(state.history).camera;
+  return viewport ? zoomTo(state, viewport.zoom * ZOOM_STEP_FACTOR ** step) : state;
+}
+
+/** Moves the diagram by `offset` screen pixels. */
+export function panBy(state: WorkspaceState, offset: Point): WorkspaceState {
+  const { viewport } = getCurrentEntry(state.history).camera;
+  const scene = getCurrentScene(state);
+  return viewport && scene
+    ? moveViewport(state, panViewport(viewport, offset, scene.bounds, state.canvasSize))
+    : state;
+}
+
+/** Refits a fitted view even while an item is selected. Any other view keeps its center. */
+export function resizeCanvas(state: WorkspaceState, canvasSize: Size): WorkspaceState {
+  if (canvasSize.width === state.canvasSize.width && canvasSize.height === state.canvasSize.height)
+    return state;
+  const resized = { ...state, canvasSize };
+  return getCurrentEntry(state.history).camera.isFitted ? fitView(resized) : resized;
+}
+
+export function setInset(state: WorkspaceState, ownerId: string, inset: CanvasInset | null): WorkspaceState {
+  const { [ownerId]: _previousInset, ...otherInsets } = state.insets;
+  return { ...state, insets: inset ? { ...otherInsets, [ownerId]: inset } : otherInsets };
+}

@@ -1,0 +1,25 @@
+import type { Scene } from '../diagram/scene';
+import { type CanvasFrame, centerItem, fitViewport, keepVisible, type Viewport } from '../diagram/viewport';
+
+/** The viewport, and the rule that it follows when the visible rectangle changes. */
+export interface Camera {
+  /** `null` until the first fit. */
+  readonly viewport: Viewport | null;
+  /** True from a fit until the user moves the view. A fitted view is refitted whenever `focus` is `null`. */
+  readonly isFitted: boolean;
+  readonly focus: { readonly itemId: string; readonly mode: 'center' | 'keepVisible' } | null;
+}
+
+export const FITTED_CAMERA: Camera = { viewport: null, isFitted: true, focus: null };
+
+/** Returns the viewport that satisfies the rule of `camera` in `frame`. */
+export function resolveViewport(
+  { viewport, isFitted, focus }: Camera,
+  scene: Scene,
+  frame: CanvasFrame,
+): Viewport {
+  const item = focus && scene.itemsById.get(focus.itemId);
+  const start = viewport === null || (isFitted && !item) ? fitViewport(scene.bounds, frame) : viewport;
+  if (!item) return start;
+  return focus.mode === 'center' ? centerItem(item, start, frame) : keepVisible(item.bounds, start, frame);
+}

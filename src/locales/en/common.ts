@@ -1,0 +1,15 @@
+export const common = {
+  appName: 'Loggia',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clearText: 'Clear text',
+  retry: 'Retry',
+  settings: 'Settings',
+  untitledModel: 'Untitled model',
+  searchWholeModel: 'Search the whole model',
+  position: '%{index} of %{total}',
+  shapeCount: { one: '%{count} shape', other: '%{count} shapes' },
+  expandPanel: 'Expand panel',
+  collapsePanel: 'Collapse panel',
+} as const;

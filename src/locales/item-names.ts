@@ -1,0 +1,30 @@
+import type { SceneItem } from '@/lib/diagram/scene';
+import { getConcept } from '@/lib/model/lookup';
+import type { Concept, Model, View } from '@/lib/model/model';
+
+import type { Translate } from './translator';
+
+export function getTypeName(item: Concept | View, t: Translate): string {
+  switch (item.kind) {
+    case 'element':
+      return item.unknownTypeName ?? t(`archimate.elementTypes.${item.type}`);
+    case 'relationship':
+      return t(`archimate.relationshipTypes.${item.type}`);
+    case 'view':
+      return t(`archimate.viewTypes.${item.type}`);
+  }
+}
+
+/** An unnamed item is shown by its type. */
+export function getDisplayName(item: Concept | View, t: Translate): string {
+  return item.name.trim() || getTypeName(item, t);
+}
+
+export function getSceneItemTypeName(model: Model, item: SceneItem, t: Translate): string {
+  const concept = item.refId === null ? undefined : getConcept(model, item.refId);
+  if (concept) return getTypeName(concept, t);
+  if (item.kind === 'connection') return t('archimate.connection');
+  return item.nodeKind === 'element'
+    ? t('archimate.elementTypes.Unknown')
+    : t(`archimate.nodeKinds.${item.nodeKind}`);
+}

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Scene, SceneItem } from '@/lib/diagram/scene';
+import type { CanvasFrame } from '@/lib/diagram/viewport';
+import type { Model, View } from '@/lib/model/model';
+import type { Camera } from '@/lib/workspace/camera';
+import type { CanvasInset } from '@/lib/workspace/canvas-insets';
+import { canStep, getCurrentEntry } from '@/lib/workspace/history';
+import { bindTransitions, type WorkspaceActions } from '@/lib/workspace/transitions';
+import {
+  createWorkspaceState,
+  getCanvasFrame,
+  getCurrentScene,
+  getCurrentView,
+  getVisiblePanels,
+  type PanelName,
+  type Subject,
+} from '@/lib/workspace/workspace-state';
+
+import { createRequiredContext } from './create-required-context';
+
+interface Workspace {
+  readonly model: Model;
+  /** The model's name, or the file's if the model has none. */
+  readonly modelName: string;
+  /** `null` only in a model without views. */
+  readonly view: View | null;
+  readonly scene: Scene | null;
+  readonly selectedItem: SceneItem | null;
+  readonly visitedViewIds: readonly string[];
+  readonly canGoBack: boolean;
+  readonly canGoForward: boolean;
+  readonly openPanels: readonly PanelName[];
+  /** The open panels that are on screen. A panel renders only while it is in this list. */
+  readonly visiblePanels: readonly PanelName[];
+  readonly subjects: readonly Subject[];
+  readonly isPresenting: boolean;
+  readonly camera: Camera;
+  readonly frame: CanvasFrame;
+  readonly insets: Readonly<Record<string, CanvasInset>>;
+}
+
+const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceProvider');
+const [ActionsContext, useWorkspaceActions] = createRequiredContext<WorkspaceActions>('WorkspaceProvider');
+
+export { useWorkspace, useWorkspaceActions };
+
+interface WorkspaceProviderProps {
+  /** Read on mount only. Give the provider a `key` per model. */
+  model: Model;
+  modelName: string;
+  lastViewId: string | null;
+  children: ReactNode;
+}
+
+export function WorkspaceProvider({
+  model,
+  modelName,
+  lastViewId,
+  children,
+}: WorkspaceProviderProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const [state, setState] = useState(() => createWorkspaceState(model, lastViewId, { width, height }));
+  const [actions] = useState(() => bindTransitions(setState));
+  const { selectedItemId, camera } = getCurrentEntry(state.history);
+  const scene = getCurrentScene(state);
+
+  const workspace: Workspace = {
+    model: state.model,
+    modelName,
+    view: getCurrentView(state),
+    scene,
+    selectedItem: (selectedItemId === null ? null : scene?.itemsById.get(selectedItemId)) ?? null,
+    visitedViewIds: state.visitedViewIds,
+    canGoBack: canStep(state.history, -1),
+    canGoForward: canStep(state.history, 1),
+    openPanels: state.openPanels,
+    visiblePanels: getVisiblePanels(state),
+    subjects: state.subjects,
+    isPresenting: state.isPresenting,
+    camera,
+    frame: getCanvasFrame(state),
+    insets: state.insets,
+  };
+
+  return (
+    <ActionsContext value={actions}>
+      <WorkspaceContext value={workspace}>{children}</WorkspaceContext>
+    </ActionsContext>
+  );
+}
