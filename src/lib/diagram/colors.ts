@@ -1,5 +1,5 @@
-import type { HexColor } from '../model/diagram-content';
-import { LAYER_BY_ELEMENT_TYPE, type ElementType, type Layer } from '../model/element-types';
+import type { HexColor } from '@/lib/model/diagram-content';
+import { LAYER_BY_ELEMENT_TYPE, type ElementType, type Layer } from '@/lib/model/element-types';
 
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '../geometry';
+import type { Point, Rect } from '@/lib/geometry';
 
 // These functions return SVG path data, which can be concatenated. Every command is absolute, and a comma
 // occurs only between the x and y of a point. `translatePath` and `getPathBounds` rely on both.

@@ -1,4 +1,4 @@
-import { isJunction, type ElementType } from '../model/element-types';
+import { isJunction, type ElementType } from '@/lib/model/element-types';
 import { BLACK, deriveLineColor, getDefaultFillColor, WHITE } from './colors';
 import { ELEMENT_NOTATIONS } from './nodes/element-notations';
 import { drawCenteredIcon } from './nodes/icon';

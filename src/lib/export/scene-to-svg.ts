@@ -1,4 +1,4 @@
-import type { Scene, TextPrimitive } from '../diagram/scene';
+import type { Scene, TextPrimitive } from '@/lib/diagram/scene';
 import { createSvgElements, getViewBox, type SvgAttributes, type SvgElement } from './svg-elements';
 import { escapeXml, formatElement } from './svg-markup';
 

@@ -1,12 +1,12 @@
-import { roundCoordinate } from '../diagram/path';
+import { roundCoordinate } from '@/lib/diagram/path';
 import type {
   ImagePrimitive,
   LinearGradient,
   PathPrimitive,
   Primitive,
   TextPrimitive,
-} from '../diagram/scene';
-import type { Rect } from '../geometry';
+} from '@/lib/diagram/scene';
+import type { Rect } from '@/lib/geometry';
 
 // The mapping from primitives to SVG, shared by the canvas and the SVG text. It uses only features that
 // react-native-svg implements on iOS and Android.

@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import type { Size } from '@/lib/geometry';
 import type { Figure } from './figure';
 import { fitFigure, fitTallFigure } from './fit-figure';
 import {

@@ -1,4 +1,4 @@
-import type { ElementType } from '../../model/element-types';
+import type { ElementType } from '@/lib/model/element-types';
 import { BOX_FIGURES } from './box-figures';
 import { CORE_FIGURES } from './core-figures';
 import { EXTENSION_FIGURES } from './extension-figures';

@@ -1,5 +1,5 @@
-import type { Rect, Size } from '../../geometry';
-import type { TextAlignment, TextPosition } from '../../model/diagram-content';
+import type { Rect, Size } from '@/lib/geometry';
+import type { TextAlignment, TextPosition } from '@/lib/model/diagram-content';
 
 export interface FigurePart {
   readonly data: string;

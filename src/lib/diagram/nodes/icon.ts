@@ -1,5 +1,4 @@
-import type { Point, Rect } from '../../geometry';
-import { getCenter } from '../../geometry';
+import { getCenter, type Point, type Rect } from '@/lib/geometry';
 import { getPathBounds, translatePath } from '../path';
 import type { PathPrimitive } from '../scene';
 import type { Coordinates } from './shapes';
@@ -22,6 +21,14 @@ export interface Icon {
   readonly lineWidth?: number;
 }
 
+const boundsByIcon = new Map<Icon, Rect>();
+
+function getIconBounds(icon: Icon): Rect {
+  const bounds = boundsByIcon.get(icon) ?? getPathBounds([icon.shape, icon.lines, icon.solid].join(''));
+  boundsByIcon.set(icon, bounds);
+  return bounds;
+}
+
 function drawIcon(icon: Icon, origin: Point, stroke: string, fill?: string): PathPrimitive[] {
   const { shape = '', lines = '', solid = '', strokeWidth, lineWidth = strokeWidth } = icon;
   const primitives: PathPrimitive[] = [];
@@ -41,11 +48,15 @@ function drawIcon(icon: Icon, origin: Point, stroke: string, fill?: string): Pat
 }
 
 export function drawCornerIcon(icon: Icon, bounds: Rect, color: string): PathPrimitive[] {
-  return drawIcon(icon, { x: bounds.x + bounds.width - icon.origin[0], y: bounds.y + icon.origin[1] }, color);
+  const origin = { x: bounds.x + bounds.width - icon.origin[0], y: bounds.y + icon.origin[1] };
+  const primitives = drawIcon(icon, origin, color);
+  const { x, y, height } = getIconBounds(icon);
+  const isInside = origin.x + x >= bounds.x && origin.y + y + height <= bounds.y + bounds.height;
+  return isInside ? primitives : primitives.map((primitive) => ({ ...primitive, clip: bounds }));
 }
 
 export function drawCenteredIcon(icon: Icon, box: Rect, color: string, fillColor?: string): PathPrimitive[] {
-  const iconCenter = getCenter(getPathBounds([icon.shape, icon.lines, icon.solid].join('')));
+  const iconCenter = getCenter(getIconBounds(icon));
   const boxCenter = getCenter(box);
   return drawIcon(icon, { x: boxCenter.x - iconCenter.x, y: boxCenter.y - iconCenter.y }, color, fillColor);
 }

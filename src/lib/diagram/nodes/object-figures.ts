@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import type { Size } from '@/lib/geometry';
 import { getLineHeight, measureTextBlock, type TextStyle } from '../text';
 import { BOX_FIGURES } from './box-figures';
 import {

@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import type { Size } from '@/lib/geometry';
 import { createRoundedRectPath } from '../path';
 import { shiftTopText, TEXT_MARGIN, type Figure, type FigureContext, type Insets } from './figure';
 import { arc, ellipse, horizontalLine, polygon, polyline, rect, segment, verticalLine } from './shapes';

@@ -1,5 +1,5 @@
-import { clamp, type Rect, type Size } from '../../geometry';
-import type { TextAlignment, TextPosition } from '../../model/diagram-content';
+import { clamp, type Rect, type Size } from '@/lib/geometry';
+import type { TextAlignment, TextPosition } from '@/lib/model/diagram-content';
 import type { TextLine, TextPrimitive } from '../scene';
 import { getAscent, getLineHeight } from './measure-text';
 import type { TextStyle } from './text-style';

@@ -1,5 +1,5 @@
-import { clamp } from '../../geometry';
-import type { DiagramConnection, DiagramNode } from '../../model/diagram-content';
+import { clamp } from '@/lib/geometry';
+import type { DiagramConnection, DiagramNode } from '@/lib/model/diagram-content';
 
 export interface TextStyle {
   readonly color: string;
