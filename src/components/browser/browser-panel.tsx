@@ -1,0 +1,3 @@
+export function BrowserPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PropertiesPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WarningBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WarningsPanel(): null {
+  return null;
+}
