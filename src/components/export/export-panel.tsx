@@ -1,0 +1,3 @@
+export function ExportPanel(): null {
+  return null;
+}
