@@ -8,13 +8,16 @@ import { AppProviders } from '@/components/app-providers';
 import { DiagramFontAssets } from '@/constants/diagram-fonts';
 import { DurationMs } from '@/constants/theme';
 import { InterfaceFontAssets } from '@/constants/typography';
+import { OpenModelProvider } from '@/store/open-model-store';
 import { useServices } from '@/store/services-store';
 import { useTheme } from '@/store/theme-store';
 
 export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
-      <RootStack />
+      <OpenModelProvider>
+        <RootStack />
+      </OpenModelProvider>
     </AppProviders>
   );
 }

@@ -1,1 +1,5 @@
-export const home = {} as const;
+export const home = {
+  emptyTitle: 'Open a model file to begin',
+  open: 'Open',
+  trySample: 'Try the sample model',
+} as const;

@@ -1,0 +1,5 @@
+export interface ModelFile {
+  readonly id: string;
+  readonly displayName: string;
+  readonly lastViewId: string | null;
+}

@@ -1,0 +1,3 @@
+export function useRecentModels(): { setLastView: (fileId: string, viewId: string | null) => void } {
+  return { setLastView: () => {} };
+}
