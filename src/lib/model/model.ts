@@ -47,6 +47,8 @@ export interface Relationship extends ConceptFields {
   readonly accessType?: AccessType;
   readonly influenceStrength?: string;
   readonly isDirected?: boolean;
+  /** The type name in the file, if it is unknown. `type` is then `association`. */
+  readonly unknownTypeName?: string;
 }
 
 export type Concept = Element | Relationship;

@@ -4,10 +4,10 @@ export const readErrors = {
   empty: 'Not a supported model file: the file is empty',
   malformed: 'The file could not be read (line %{line})',
   tooLarge: 'The file is larger than 100 MB',
-  damagedArchive: 'The archive is damaged or incomplete',
+  damagedArchive: 'The archive is damaged, incomplete or encrypted',
   archiveWithoutModel: 'Not a supported model file: the archive contains no model',
   archiveTooLarge: 'The archive unpacks to more than 100 MB',
   entityDefinitions: 'The file defines XML entities, which model files do not use',
   nestingTooDeep: 'The file is nested more than 200 levels deep (line %{line})',
-  unsupportedEncoding: 'The file uses a text encoding that is not supported. Save it as UTF-8.',
+  unsupportedEncoding: 'The text of the file is not in the encoding that it declares. Save it as UTF-8.',
 } as const;

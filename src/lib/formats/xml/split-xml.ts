@@ -1,0 +1,87 @@
+import type { Checkpoint } from '../../batching';
+import { MAX_NESTING_DEPTH, ModelReadError, type ReadErrorReason } from '../read-error';
+
+/** A range of the text that ends after a tag, with the tags that are open at either end, outermost first. */
+export interface XmlBatch {
+  readonly start: number;
+  readonly end: number;
+  readonly openTagsAtStart: readonly string[];
+  readonly openTagsAtEnd: readonly string[];
+}
+
+const BATCH_LENGTH = 32 * 1024;
+
+export const COMMENT_OR_INSTRUCTION = String.raw`<!--[^]*?-->|<\?[^]*?\?>`;
+export const CDATA = String.raw`<!\[CDATA\[[^]*?\]\]>`;
+const REFERENCE = String.raw`&(?:lt|gt|amp|quot|apos|#\d+|#x[\da-fA-F]+);`;
+const NAME = String.raw`[A-Za-z_\u00c0-\ud7ff][\w.:\u00b7-\ud7ff-]*`;
+const TEXT = createTextPattern('');
+const ATTRIBUTE = String.raw`\s+${NAME}\s*=\s*(?:"${createTextPattern('"')}"|'${createTextPattern("'")}')`;
+const START_TAG = String.raw`<(${NAME})(?:${ATTRIBUTE})*\s*(/?)>`;
+const END_TAG = String.raw`</(${NAME})\s*>`;
+const DOCTYPE = String.raw`<!DOCTYPE[^[>]*(?:\[[^\]]*\]\s*)?>`;
+
+const TEXT_REGEX = new RegExp(TEXT, 'y');
+const TOKEN_REGEX = new RegExp(`${TEXT}(?:${START_TAG}|${END_TAG}|${CDATA}|${COMMENT_OR_INSTRUCTION})`, 'y');
+const OUTSIDE_ROOT_REGEX = new RegExp(String.raw`\s*(?:(?:${COMMENT_OR_INSTRUCTION}|${DOCTYPE})\s*)*`, 'y');
+
+/**
+ * Checks that `text` is well-formed and cuts its root element into batches.
+ * fast-xml-parser does neither: it accepts truncated and mismatched tags, and parses in one blocking call.
+ */
+export async function splitXml(text: string, checkpoint: Checkpoint): Promise<XmlBatch[]> {
+  const batches: XmlBatch[] = [];
+  const openTags: string[] = [];
+  let start = skipPattern(text, 0, OUTSIDE_ROOT_REGEX);
+  if (!/^<[^!]/.test(text.slice(start, start + 2))) throw createErrorAt('malformed', text, start);
+
+  do {
+    const openTagsAtStart = [...openTags];
+    const end = scanBatch(text, start, openTags);
+    batches.push({ start, end, openTagsAtStart, openTagsAtEnd: [...openTags] });
+    start = end;
+    await checkpoint();
+  } while (openTags.length > 0);
+
+  const documentEnd = skipPattern(text, start, OUTSIDE_ROOT_REGEX);
+  if (documentEnd < text.length) throw createErrorAt('malformed', text, documentEnd);
+  return batches;
+}
+
+/** Creates an error that names the line of `text[index]`. */
+export function createErrorAt(reason: ReadErrorReason, text: string, index: number): ModelReadError {
+  const lineEnd = /\r\n?|\n/g;
+  let line = 1;
+  while (lineEnd.test(text) && lineEnd.lastIndex <= index) line++;
+  return new ModelReadError(reason, line);
+}
+
+/** Updates `openTags` and returns the index at which the batch or the root element ends. */
+function scanBatch(text: string, start: number, openTags: string[]): number {
+  let index = start;
+  TOKEN_REGEX.lastIndex = start;
+  do {
+    const token = TOKEN_REGEX.exec(text);
+    if (!token) throw createErrorAt('malformed', text, skipPattern(text, index, TEXT_REGEX));
+    index = TOKEN_REGEX.lastIndex;
+    // Indexed access is several times faster than array destructuring without a JIT.
+    const startTagName = token[1];
+    const isSelfClosing = token[2] === '/';
+    const endTagName = token[3];
+    if (startTagName && !isSelfClosing) openTags.push(startTagName);
+    if (endTagName && endTagName !== openTags.pop()) throw createErrorAt('malformed', text, index);
+    if (openTags.length > MAX_NESTING_DEPTH) throw createErrorAt('nestingTooDeep', text, index);
+  } while (openTags.length > 0 && index - start < BATCH_LENGTH);
+  return index;
+}
+
+/** Returns the index after the match of `stickyRegex` at `index`. The pattern must match the empty string. */
+function skipPattern(text: string, index: number, stickyRegex: RegExp): number {
+  stickyRegex.lastIndex = index;
+  stickyRegex.test(text);
+  return stickyRegex.lastIndex;
+}
+
+function createTextPattern(delimiter: string): string {
+  return `[^<&${delimiter}]*(?:${REFERENCE}[^<&${delimiter}]*)*`;
+}
