@@ -57,7 +57,8 @@ export function createLinePieces(points: readonly Point[], jumps: JumpDistances)
   const pieces: LinePiece[] = [];
   let position = points[0];
   function extendTo(end: Point, arc?: Arc): void {
-    if (end.x !== position.x || end.y !== position.y) pieces.push({ start: position, end, arc });
+    if (end.x === position.x && end.y === position.y) return;
+    pieces.push({ start: position, end, arc });
     position = end;
   }
 

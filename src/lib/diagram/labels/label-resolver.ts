@@ -3,8 +3,8 @@ import { isJunction } from '@/lib/model/element-types';
 import type { Model, View } from '@/lib/model/model';
 
 import { evaluateExpression } from './expression';
-import { createPrefixResolver, isPrefix, type PrefixResolver } from './prefixes';
-import { type DiagramItem, getConcept } from './subject';
+import { createPrefixResolver, isPrefix } from './prefixes';
+import { type DiagramItem, getItemConcept } from './subject';
 import { readToken } from './tokens';
 
 /** Gives the displayed text before wrapping. An expression that does not converge gives the plain name. */
@@ -14,15 +14,13 @@ export interface LabelResolver {
 }
 
 export function createLabelResolver(model: Model, view: View): LabelResolver {
-  let resolvePrefix: PrefixResolver | undefined;
+  const resolvePrefix = createPrefixResolver(model, view);
 
   function evaluateLabel(item: DiagramItem): string | null {
     if (!item.labelExpression) return null;
-    return evaluateExpression(item.labelExpression, (prefix, token) => {
-      if (!isPrefix(prefix)) return null;
-      resolvePrefix ??= createPrefixResolver(model, view);
-      return readToken(prefix, token, resolvePrefix(item, prefix), view);
-    });
+    return evaluateExpression(item.labelExpression, (prefix, token) =>
+      isPrefix(prefix) ? readToken(prefix, token, resolvePrefix(item, prefix), view) : null,
+    );
   }
 
   function getNodeLabel(node: DiagramNode): string {
@@ -43,7 +41,7 @@ export function createLabelResolver(model: Model, view: View): LabelResolver {
 
   function getConnectionLabel(connection: DiagramConnection): string {
     if (connection.isLabelHidden) return '';
-    const concept = getConcept(model, connection);
+    const concept = getItemConcept(model, connection);
     const text = evaluateLabel(connection) ?? (concept?.name ?? connection.label ?? '').trim();
     const strength = concept?.type === 'influence' ? (concept.influenceStrength ?? '') : '';
     if (text.includes(strength)) return text;

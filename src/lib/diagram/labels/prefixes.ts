@@ -1,5 +1,6 @@
-import type { DiagramNode } from '@/lib/model/diagram-content';
 import { RELATIONSHIP_TYPES } from '@/lib/model/element-types';
+import { findDiagramItem, flattenNodes, getConcept } from '@/lib/model/lookup';
+import { memoizeByIdentity } from '@/lib/model/memoize';
 import type { Model, View } from '@/lib/model/model';
 
 import {
@@ -7,7 +8,7 @@ import {
   createItemSubject,
   createViewSubject,
   type DiagramItem,
-  getConcept,
+  getItemConcept,
   isNode,
   type Subject,
 } from './subject';
@@ -31,8 +32,6 @@ const PREFIXES: ReadonlySet<string> = new Set([
   ...[PLAIN_CONNECTION_KIND, ...RELATIONSHIP_TYPES].flatMap((kind) => [`${kind}:source`, `${kind}:target`]),
 ]);
 
-const neighborIndexByModel = new WeakMap<Model, NeighborIndex>();
-
 export function isPrefix(text: string): boolean {
   return PREFIXES.has(text);
 }
@@ -46,24 +45,24 @@ function indexNeighbors(links: readonly Link[]): NeighborIndex {
   return neighborIds;
 }
 
-function getModelNeighbors(model: Model): NeighborIndex {
-  const neighborIds =
-    neighborIndexByModel.get(model) ??
-    indexNeighbors(
-      Array.from(model.relationships.values(), ({ type, sourceId, targetId }) => ({
-        kind: type,
-        sourceId,
-        targetId,
-      })),
-    );
-  neighborIndexByModel.set(model, neighborIds);
-  return neighborIds;
-}
+const getModelNeighbors = memoizeByIdentity((model: Model) =>
+  indexNeighbors(
+    Array.from(model.relationships.values(), ({ type, sourceId, targetId }) => ({
+      kind: type,
+      sourceId,
+      targetId,
+    })),
+  ),
+);
+
+const getParentIds = memoizeByIdentity(
+  (view: View) => new Map(flattenNodes(view).flatMap((node) => node.children.map(({ id }) => [id, node.id]))),
+);
 
 function indexViewNeighbors(model: Model, view: View): NeighborIndex {
   return indexNeighbors(
     view.connections.map((connection) => ({
-      kind: getConcept(model, connection)?.type ?? PLAIN_CONNECTION_KIND,
+      kind: getItemConcept(model, connection)?.type ?? PLAIN_CONNECTION_KIND,
       sourceId: connection.sourceId,
       targetId: connection.targetId,
     })),
@@ -71,20 +70,10 @@ function indexViewNeighbors(model: Model, view: View): NeighborIndex {
 }
 
 export function createPrefixResolver(model: Model, view: View): PrefixResolver {
-  const itemsById = new Map<string, DiagramItem>(view.connections.map((item) => [item.id, item]));
-  const parentsById = new Map<string, DiagramNode>();
-  const pendingNodes = [...view.nodes];
-  for (let node = pendingNodes.pop(); node; node = pendingNodes.pop()) {
-    itemsById.set(node.id, node);
-    for (const child of node.children) {
-      parentsById.set(child.id, node);
-      pendingNodes.push(child);
-    }
-  }
   let viewNeighbors: NeighborIndex | undefined;
 
   function findItem(id: string | undefined): Subject | undefined {
-    const item = id === undefined ? undefined : itemsById.get(id);
+    const item = id === undefined ? undefined : findDiagramItem(view, id);
     return item && createItemSubject(model, item);
   }
 
@@ -96,11 +85,11 @@ export function createPrefixResolver(model: Model, view: View): PrefixResolver {
   function findNeighbor(item: DiagramItem, prefix: string): Subject | undefined {
     viewNeighbors ??= indexViewNeighbors(model, view);
     const viewNeighbor = findItem(viewNeighbors.get(`${prefix}:${item.id}`));
-    const concept = getConcept(model, item);
+    const concept = getItemConcept(model, item);
     if (viewNeighbor || !concept) return viewNeighbor;
 
-    const neighborId = getModelNeighbors(model).get(`${prefix}:${concept.id}`) ?? '';
-    const neighbor = model.elements.get(neighborId) ?? model.relationships.get(neighborId);
+    const neighborId = getModelNeighbors(model).get(`${prefix}:${concept.id}`);
+    const neighbor = neighborId === undefined ? undefined : getConcept(model, neighborId);
     return neighbor && createConceptSubject(neighbor);
   }
 
@@ -117,7 +106,9 @@ export function createPrefixResolver(model: Model, view: View): PrefixResolver {
       case 'vfolder':
         return findFolder(view.folderId);
       case 'parent':
-        return isNode(item) ? (findItem(parentsById.get(item.id)?.id) ?? createViewSubject(view)) : undefined;
+        return isNode(item)
+          ? (findItem(getParentIds(view).get(item.id)) ?? createViewSubject(view))
+          : undefined;
       case 'source':
         return isNode(item) ? undefined : findItem(item.sourceId);
       case 'target':

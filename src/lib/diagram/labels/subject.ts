@@ -38,7 +38,7 @@ export function isNode(item: DiagramItem): item is DiagramNode {
   return 'kind' in item;
 }
 
-export function getConcept(model: Model, item: DiagramItem): Concept | undefined {
+export function getItemConcept(model: Model, item: DiagramItem): Concept | undefined {
   if (isNode(item)) return item.kind === 'element' ? model.elements.get(item.refId ?? '') : undefined;
   return item.relationshipId === null ? undefined : model.relationships.get(item.relationshipId);
 }
@@ -53,7 +53,7 @@ export function createViewSubject(view: View): Subject {
 
 /** Returns the concept behind `item`, the target of a view reference, or otherwise `item` itself. */
 export function createItemSubject(model: Model, item: DiagramItem): Subject {
-  const concept = getConcept(model, item);
+  const concept = getItemConcept(model, item);
   if (concept) return createConceptSubject(concept);
 
   const { id, label = '', documentation = '', properties = [] } = item;
