@@ -58,7 +58,7 @@ const androidHandOffSource: HandOffSource = {
     const uri = LoggiaDevice.takeIncomingUri();
     // Without a storage permission, a file: URI could only name one of Loggia's own files.
     if (!uri?.startsWith('content://')) return null;
-    return createSourceFile(uri, LoggiaDevice.getDisplayName(uri) ?? Paths.basename(uri));
+    return createSourceFile(uri, LoggiaDevice.getDisplayName(uri));
   },
   addListener: (listener) => LoggiaDevice.addListener('onIncomingUri', listener),
 };
