@@ -3,7 +3,7 @@ import { deviceState, resetDeviceState } from '@/test/fakes/loggia-device';
 import { createAppLocale } from '../app-locale';
 import { describeOnAndroid, emitAppStateEvent } from './test-helpers';
 
-jest.mock('@/modules/loggia-device', () => require('@/test/fakes/loggia-device'));
+jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 
 function observeAppLocale() {
   const appLocale = createAppLocale();

@@ -7,10 +7,10 @@ import { emitDeviceEvent } from '@/test/fakes/loggia-device';
 import { createHardwareKeys, IosKeyListener } from '../hardware-keys';
 import { describeOnIos, emitAppStateEvent } from './test-helpers';
 
-jest.mock('@/modules/loggia-device', () => require('@/test/fakes/loggia-device'));
+jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 // expo-key-event's JavaScript runs unchanged on a fake of its native module.
 jest.mock('expo', () => {
-  const { addListener } = require('@/test/fakes/loggia-device').LoggiaDevice;
+  const { addListener } = jest.requireActual('@/test/fakes/loggia-device').LoggiaDevice;
   const keyEventModule = { addListener, startListening: jest.fn(), stopListening: jest.fn() };
   return { ...jest.requireActual('expo'), requireNativeModule: () => keyEventModule };
 });

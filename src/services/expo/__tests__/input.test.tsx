@@ -5,7 +5,7 @@ import { deviceState } from '@/test/fakes/loggia-device';
 import { backButton, softKeyboard } from '../input';
 import { describeOnAndroid, describeOnIos } from './test-helpers';
 
-jest.mock('@/modules/loggia-device', () => require('@/test/fakes/loggia-device'));
+jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 
 const windowHeight = Dimensions.get('window').height;
 let heights;

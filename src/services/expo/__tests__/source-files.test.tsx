@@ -10,12 +10,12 @@ import { describeOnAndroid, describeOnIos, resetFileSystem } from './test-helper
 
 let mockLinkingUrl = null;
 
-jest.mock('@/modules/loggia-device', () => require('@/test/fakes/loggia-device'));
+jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: () => mockLinkingUrl,
   clearInitialURL: () => (mockLinkingUrl = null),
-  addEventListener: require('@/test/fakes/loggia-device').LoggiaDevice.addListener,
+  addEventListener: jest.requireActual('@/test/fakes/loggia-device').LoggiaDevice.addListener,
 }));
 
 const INBOX_URI = Paths.join(Paths.document, 'Inbox');

@@ -7,7 +7,7 @@ import { createFakeFileStore } from '@/test/fakes/storage';
 import { assetReader, createCacheStore, createDocumentStore } from '../storage';
 import { describeOnIos, resetFileSystem } from './test-helpers';
 
-jest.mock('@/modules/loggia-device', () => require('@/test/fakes/loggia-device'));
+jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 
 beforeEach(() => {
   resetFileSystem();
