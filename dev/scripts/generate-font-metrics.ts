@@ -1,7 +1,7 @@
 // Writes the advance widths of the bundled Arimo files. Run from the project root after a font update:
 //   npx tsx dev/scripts/generate-font-metrics.ts
-import { openSync, type Font } from 'fontkit';
-import { writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 const OUTPUT_PATH = 'src/lib/diagram/text/font-metrics.generated.ts';
 const FONT_VARIANTS = {
@@ -12,7 +12,9 @@ const FONT_VARIANTS = {
 };
 
 function openFont(variant: string): Font {
-  return openSync(`node_modules/@expo-google-fonts/arimo/${variant}/Arimo_${variant}.ttf`) as Font;
+  return create(
+    readFileSync(`node_modules/@expo-google-fonts/arimo/${variant}/Arimo_${variant}.ttf`),
+  ) as Font;
 }
 
 function getAdvanceRuns(font: Font): number[][] {

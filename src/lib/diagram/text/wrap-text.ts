@@ -17,70 +17,77 @@ export interface WrapOptions {
 
 const LINE_TERMINATOR = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const TAB_REPLACEMENT = '    ';
+/** Matches most words. They have no break opportunity, which spares the line breaker. */
+const PLAIN_WORD = /^[\w.,]+$/;
 
-function measureLine(text: string, style: TextStyle): MeasuredLine {
-  const trimmedText = text.trimEnd();
-  return { text: trimmedText, width: measureText(trimmedText, style) };
-}
-
-/** Splits `paragraph` at its Unicode line break opportunities. As in Archi, a slash is not one. */
-function splitIntoWords(paragraph: string): string[] {
-  const words: string[] = [];
-  const breaker = new LineBreaker(paragraph);
+/** Splits `word` at its Unicode line break opportunities. As in Archi, a slash is not one. */
+function splitIntoSegments(word: string): string[] {
+  if (PLAIN_WORD.test(word)) return [word];
+  const segments: string[] = [];
+  const breaker = new LineBreaker(word);
   let start = 0;
   for (let next = breaker.nextBreak(); next !== null; next = breaker.nextBreak()) {
-    if (paragraph[next.position - 1] === '/' && next.position < paragraph.length) continue;
-    words.push(paragraph.slice(start, next.position));
+    if (word[next.position - 1] === '/' && next.position < word.length) continue;
+    segments.push(word.slice(start, next.position));
     start = next.position;
   }
-  return words;
-}
-
-/** Splits `word` into parts of at most `maxWidth`. A part has at least one character, with its combining marks. */
-function splitWord(word: string, style: TextStyle, maxWidth: number): string[] {
-  const parts = [''];
-  let partWidth = 0;
-  for (const character of word) {
-    const width = character === ' ' ? 0 : measureText(character, style);
-    if (width > 0 && partWidth > 0 && partWidth + width > maxWidth) {
-      parts.push('');
-      partWidth = 0;
-    }
-    parts[parts.length - 1] += character;
-    partWidth += width;
-  }
-  return parts;
+  return segments;
 }
 
 function wrapParagraph(paragraph: string, style: TextStyle, options: WrapOptions): MeasuredLine[] {
-  const wholeLine = measureLine(paragraph, style);
-  if (wholeLine.width <= options.maxWidth) return [wholeLine];
+  const { maxWidth, splitsWords } = options;
+  const spaceWidth = measureText(' ', style);
+  const lines: MeasuredLine[] = [];
+  let text = '';
+  let width = 0;
+  // Spaces join a line only if a character follows them on it.
+  let pendingSpaceCount = -1;
 
-  const lines: string[] = [];
-  let line = '';
-  let lineWidth = 0;
-  for (const word of splitIntoWords(paragraph)) {
-    const visible = measureLine(word, style);
-    if (line !== '' && lineWidth + visible.width > options.maxWidth) {
-      lines.push(line);
-      line = '';
-      lineWidth = 0;
-    }
-    if (visible.width > options.maxWidth && options.splitsWords) {
-      const parts = splitWord(word, style, options.maxWidth);
-      line = parts.pop()!;
-      lineWidth = measureText(line, style);
-      for (const part of parts) lines.push(part);
-    } else {
-      line += word;
-      lineWidth += visible.width + measureText(word.slice(visible.text.length), style);
+  function fitsLine(partWidth: number): boolean {
+    return width + pendingSpaceCount * spaceWidth + partWidth <= maxWidth;
+  }
+
+  function breakLine(): void {
+    if (text !== '') lines.push({ text, width });
+    text = '';
+    width = 0;
+    pendingSpaceCount = 0;
+  }
+
+  function appendPart(part: string, partWidth: number): void {
+    text += ' '.repeat(pendingSpaceCount) + part;
+    width += pendingSpaceCount * spaceWidth + partWidth;
+    pendingSpaceCount = 0;
+  }
+
+  function appendSegment(segment: string, segmentWidth: number): void {
+    if (!fitsLine(segmentWidth)) breakLine();
+    if (segmentWidth <= maxWidth || !splitsWords) return appendPart(segment, segmentWidth);
+    for (const character of segment) {
+      // A combining mark has no width, so it stays with its character.
+      const characterWidth = measureText(character, style);
+      if (characterWidth > 0 && !fitsLine(characterWidth)) breakLine();
+      appendPart(character, characterWidth);
     }
   }
-  lines.push(line);
-  return lines.map((text) => measureLine(text, style));
+
+  for (const word of paragraph.split(' ')) {
+    pendingSpaceCount++;
+    if (word === '') continue;
+    const wordWidth = measureText(word, style);
+    if (fitsLine(wordWidth)) {
+      appendPart(word, wordWidth);
+      continue;
+    }
+    for (const segment of splitIntoSegments(word)) {
+      appendSegment(segment, segment === word ? wordWidth : measureText(segment, style));
+    }
+  }
+  lines.push({ text, width });
+  return lines;
 }
 
-/** Breaks `text` into at most `maxLineCount` lines without trailing whitespace. */
+/** Breaks `text` into at most `maxLineCount` lines without trailing spaces. */
 export function wrapText(text: string, style: TextStyle, options: WrapOptions): MeasuredLine[] {
   const lines: MeasuredLine[] = [];
   for (const paragraph of text.replaceAll('\t', TAB_REPLACEMENT).split(LINE_TERMINATOR)) {

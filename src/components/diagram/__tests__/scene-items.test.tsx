@@ -1,0 +1,96 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Svg, { Stop } from 'react-native-svg';
+
+import { buildScene } from '@/lib/diagram/build-scene';
+import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+
+import { SceneImage } from '../scene-image';
+import { countSvgElements, SceneItems } from '../scene-items';
+
+const IMAGE = { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width: 20, height: 10 };
+
+function createScene(overrides) {
+  return buildScene(createModel({ images: { logo: IMAGE } }), createView({ nodes: [createNode(overrides)] }));
+}
+
+function renderInSvg(items) {
+  return (
+    <Svg>
+      <SceneItems items={items} />
+    </Svg>
+  );
+}
+
+function getNativeViews(name) {
+  return screen.UNSAFE_root.findAll((node) => typeof node.type === 'string' && node.type.startsWith(name));
+}
+
+describe('SceneItems', () => {
+  it('mounts as many elements as countSvgElements reports', () => {
+    const [node] = createScene({ gradientEdge: 'top', label: 'a\nb\nc\nd\ne', imagePath: 'logo' }).nodes;
+    render(renderInSvg([]));
+    const rootViewCount = getNativeViews('RNSVG').length;
+    screen.rerender(renderInSvg([node]));
+    const stopCount = screen.UNSAFE_getAllByType(Stop).length;
+    expect(getNativeViews('RNSVG').length - rootViewCount + stopCount).toBe(countSvgElements(node));
+  });
+
+  it('passes one font family without a weight to the native text', () => {
+    render(renderInSvg(createScene({ label: 'Name', isBold: true }).nodes));
+    expect(getNativeViews('RNSVGText')[0].props.font).toEqual({
+      fontFamily: 'Arimo_700Bold',
+      fontSize: 12,
+      textAnchor: 'middle',
+    });
+    expect(getNativeViews('RNSVGTSpan')[0].props).toMatchObject({ content: 'Name', x: [60], y: [16] });
+  });
+
+  it('gives each Svg root its own gradient ID', () => {
+    const { nodes } = createScene({ gradientEdge: 'top' });
+    render(
+      <>
+        {renderInSvg(nodes)}
+        {renderInSvg(nodes)}
+      </>,
+    );
+    const ids = getNativeViews('RNSVGLinearGradient').map((view) => view.props.name);
+    expect(new Set(ids).size).toBe(2);
+    expect(getNativeViews('RNSVGPath').map((view) => view.props.fill.brushRef)).toEqual(ids);
+  });
+
+  it('does not render an item again when the list changes', () => {
+    const { nodes } = createScene({});
+    render(renderInSvg(nodes));
+    const { props } = getNativeViews('RNSVGPath')[0];
+    screen.rerender(renderInSvg([...createScene({ id: 'other' }).nodes, ...nodes]));
+    expect(getNativeViews('RNSVGPath')[1].props).toBe(props);
+  });
+});
+
+describe('SceneImage', () => {
+  it('fits the bounds of the scene into its box', () => {
+    render(<SceneImage scene={createScene({})} width={80} height={60} />);
+    expect(getNativeViews('RNSVGSvgView')[0].props).toMatchObject({
+      bbWidth: 80,
+      minX: -20,
+      vbWidth: 160,
+      vbHeight: 95,
+    });
+  });
+
+  it('stretches an image and reports its load', () => {
+    const onImageLoad = jest.fn();
+    render(
+      <SceneImage
+        scene={createScene({ kind: 'image', imagePath: 'logo' })}
+        width={80}
+        height={60}
+        onImageLoad={onImageLoad}
+      />,
+    );
+    const [image] = getNativeViews('RNSVGImage');
+    fireEvent(image, 'load');
+    expect(image.props).toMatchObject({ align: 'none', width: 120, height: 55 });
+    expect(onImageLoad).toHaveBeenCalledTimes(1);
+  });
+});
