@@ -12,8 +12,11 @@ export interface AnchorShape {
 
 /** A reference point this close to the center of the other end counts as no bendpoint. */
 const CENTER_TOLERANCE = 2;
-/** The distance of the 45° point of a rounded corner from the edge, per unit of radius. */
-const DIAGONAL_INSET = 1 - Math.SQRT1_2;
+
+/** Rounds down, but keeps a whole number that a rounding error has made slightly smaller. */
+export function floorToPixel(value: number): number {
+  return Math.floor(value + 1e-9);
+}
 
 /** The center in whole pixels, from which Archi measures bendpoints. */
 export function getPixelCenter({ x, y, width, height }: Rect): Point {
@@ -32,20 +35,26 @@ function getOverlapCenter(a: Rect, b: Rect): Point {
   );
 }
 
-function getCircleAnchor(bounds: Rect, reference: Point): Point {
-  const center = getPixelCenter(bounds);
-  const angle = Math.atan2((reference.y - center.y) * bounds.width, (reference.x - center.x) * bounds.height);
+function getCircleAnchor({ x, y, width, height }: Rect, reference: Point): Point {
+  // Archi measures from the circle that includes the pixels above and to the left of the bounds.
+  const box = { x: x - 1, y: y - 1, width: width + 1, height: height + 1 };
+  const center = getPixelCenter(box);
+  const angle = Math.atan2((reference.y - center.y) * box.width, (reference.x - center.x) * box.height);
   return {
-    x: center.x + Math.trunc((Math.cos(angle) * bounds.width) / 2),
-    y: center.y + Math.trunc((Math.sin(angle) * bounds.height) / 2),
+    x: center.x + Math.trunc((Math.cos(angle) * box.width) / 2),
+    y: center.y + Math.trunc((Math.sin(angle) * box.height) / 2),
   };
 }
 
-/** Returns how far a rounded corner lies inside a side of `length`, at `offset` along that side. */
-function getCornerInset(offset: number, length: number, radiusAlong: number, radiusAcross: number): number {
-  const depth = radiusAlong - Math.min(offset, length - offset);
-  if (depth <= 0) return 0;
-  return radiusAcross * (1 - Math.sqrt(1 - (depth / radiusAlong) ** 2));
+/** Returns the sine of the angle at which a line meets a corner arc, at `offset` along a side of `length`. */
+function getCornerSine(offset: number, length: number, radius: number): number {
+  const cornerDistance = Math.min(offset, length - offset);
+  return cornerDistance >= Math.floor(radius) ? 1 : Math.sin(Math.acos((radius - cornerDistance) / radius));
+}
+
+/** Returns the distance in whole pixels from the edge to the point of a corner arc with the given `sine`. */
+function getCornerInset(radius: number, sine: number): number {
+  return Math.floor(radius) - floorToPixel(radius * sine);
 }
 
 function getOrthogonalAnchor({ bounds, cornerRadius }: AnchorShape, reference: Point): Point {
@@ -60,15 +69,17 @@ function getOrthogonalAnchor({ bounds, cornerRadius }: AnchorShape, reference: P
     };
   }
 
-  const insetX = isWithinY
-    ? getCornerInset(reference.y - y, height, cornerRadius.height, cornerRadius.width)
-    : cornerRadius.width * DIAGONAL_INSET;
-  const insetY = isWithinX
-    ? getCornerInset(reference.x - x, width, cornerRadius.width, cornerRadius.height)
-    : cornerRadius.height * DIAGONAL_INSET;
+  const insetX = getCornerInset(
+    cornerRadius.width,
+    isWithinY ? getCornerSine(reference.y - y, height, cornerRadius.height) : Math.SQRT1_2,
+  );
+  const insetY = getCornerInset(
+    cornerRadius.height,
+    isWithinX ? getCornerSine(reference.x - x, width, cornerRadius.width) : Math.SQRT1_2,
+  );
   return {
-    x: isWithinX ? reference.x : Math.round(reference.x < x ? x + insetX : x + width - insetX),
-    y: isWithinY ? reference.y : Math.round(reference.y < y ? y + insetY : y + height - insetY),
+    x: isWithinX ? reference.x : reference.x < x ? x + insetX : x + width - insetX,
+    y: isWithinY ? reference.y : reference.y < y ? y + insetY : y + height - insetY,
   };
 }
 

@@ -90,7 +90,7 @@ function layoutConnections(model: Model, view: View, anchorNodes: AnchorNodes): 
     const label = labelResolver.getConnectionLabel(connection);
     const route = { points, sourceBounds: source.bounds, targetBounds: target.bounds };
     const labelLayout = layoutLabel(connection, label, route);
-    const lineBounds = getBoundingRect(points.concat(...ends.map((end) => end.vertices)));
+    const lineBounds = ends.reduce((union, end) => getUnion(union, end.bounds), getBoundingRect(points));
     const bounds = labelLayout ? getUnion(lineBounds, labelLayout.bounds) : lineBounds;
     layoutsById.set(connection.id, { connection, points, style, ends, label, labelLayout, bounds });
   }

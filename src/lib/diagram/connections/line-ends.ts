@@ -1,4 +1,4 @@
-import { getDistance, type Point } from '@/lib/geometry';
+import { expandRect, getBoundingRect, getDistance, type Point, type Rect } from '@/lib/geometry';
 
 import { createCirclePath, createPolygonPath, createPolylinePath } from '../path';
 import type { PathPrimitive } from '../scene';
@@ -17,7 +17,8 @@ interface EndShape {
 export interface LineEnd {
   readonly paint: EndPaint;
   readonly data: string;
-  readonly vertices: readonly Point[];
+  /** Includes the stroke. */
+  readonly bounds: Rect;
 }
 
 const HOLLOW_FILL = '#ffffff';
@@ -61,13 +62,14 @@ function createLineEnd(shape: EndShape, points: readonly Point[], scale: number)
   }));
 
   const { paint } = shape;
+  const bounds = expandRect(getBoundingRect(vertices), 1);
   if (shape.isCircle) {
     const center = { x: (tip.x + vertices[2].x) / 2, y: (tip.y + vertices[2].y) / 2 };
-    return { paint, vertices, data: createCirclePath(center, getDistance(tip, center)) };
+    return { paint, bounds, data: createCirclePath(center, getDistance(tip, center)) };
   }
   return {
     paint,
-    vertices,
+    bounds,
     data: paint === 'open' ? createPolylinePath(vertices) : createPolygonPath(vertices),
   };
 }

@@ -1,23 +1,10 @@
-import {
-  expandRect,
-  getBoundingRect,
-  getDistance,
-  interpolatePoint,
-  intersectsRect,
-  type Point,
-  type Rect,
-} from '@/lib/geometry';
+import { getDistance, interpolatePoint, type Point, type Rect } from '@/lib/geometry';
 
-import { createArcCommand, formatPoint } from '../path';
+import { formatPoint } from '../path';
 import type { Arc, LinePiece } from './line-pieces';
 
-/** An arc that meets the cutout is halved until its chord is this short, and then cut like a straight piece. */
-const MAX_CHORD_LENGTH = 2;
-
-/** Returns the distance from the middle of the chord to the middle of the arc. */
-function getArcHeight(chordLength: number, { radius }: Arc): number {
-  return radius - Math.sqrt(Math.max(0, radius ** 2 - (chordLength / 2) ** 2));
-}
+/** An arc near the cutout is halved this many times, and each part is then cut like a straight piece. */
+const ARC_HALVING_COUNT = 3;
 
 function cutStraightPiece(piece: LinePiece, cutout: Rect): LinePiece[] {
   const { start, end } = piece;
@@ -36,34 +23,53 @@ function cutStraightPiece(piece: LinePiece, cutout: Rect): LinePiece[] {
   return pieces;
 }
 
-/** Returns the parts of `piece` outside `cutout`. */
-function cutPiece(piece: LinePiece, cutout: Rect): LinePiece[] {
-  const { start, end, arc } = piece;
-  if (!arc) return cutStraightPiece(piece, cutout);
-  const chordLength = getDistance(start, end);
-  const height = getArcHeight(chordLength, arc);
-  if (!intersectsRect(expandRect(getBoundingRect([start, end]), height), cutout)) return [piece];
-  if (chordLength <= MAX_CHORD_LENGTH || chordLength > 2 * arc.radius + 1) {
-    return cutStraightPiece(piece, cutout);
-  }
+/** A quick, conservative test. No point of a piece is farther from the box of its ends than half its chord. */
+function isNearCutout({ start, end, arc }: LinePiece, cutout: Rect): boolean {
+  const margin = arc ? getDistance(start, end) / 2 : 0;
+  return (
+    Math.max(start.x, end.x) + margin > cutout.x &&
+    Math.min(start.x, end.x) - margin < cutout.x + cutout.width &&
+    Math.max(start.y, end.y) + margin > cutout.y &&
+    Math.min(start.y, end.y) - margin < cutout.y + cutout.height
+  );
+}
 
+function halveArc({ start, end }: LinePiece, arc: Arc): LinePiece[] {
+  const chordLength = getDistance(start, end);
+  const height = arc.radius - Math.sqrt(Math.max(0, arc.radius ** 2 - (chordLength / 2) ** 2));
   const scale = (arc.isClockwise ? height : -height) / chordLength;
   const middle = {
     x: (start.x + end.x) / 2 + (end.y - start.y) * scale,
     y: (start.y + end.y) / 2 - (end.x - start.x) * scale,
   };
-  return [...cutPiece({ start, end: middle, arc }, cutout), ...cutPiece({ start: middle, end, arc }, cutout)];
+  return [
+    { start, end: middle, arc },
+    { start: middle, end, arc },
+  ];
+}
+
+/** Returns the parts of `pieces` outside `cutout`. */
+function cutPieces(pieces: readonly LinePiece[], cutout: Rect, halvingCount: number): LinePiece[] {
+  const visiblePieces: LinePiece[] = [];
+  for (const piece of pieces) {
+    if (!isNearCutout(piece, cutout)) {
+      visiblePieces.push(piece);
+    } else if (piece.arc && halvingCount > 0) {
+      visiblePieces.push(...cutPieces(halveArc(piece, piece.arc), cutout, halvingCount - 1));
+    } else {
+      visiblePieces.push(...cutStraightPiece(piece, cutout));
+    }
+  }
+  return visiblePieces;
 }
 
 /** Returns the path data of `pieces` without the parts inside `cutout`. It is never empty. */
 export function createLineData(origin: Point, pieces: readonly LinePiece[], cutout: Rect | null): string {
-  const visiblePieces = cutout ? pieces.flatMap((piece) => cutPiece(piece, cutout)) : pieces;
   let data = '';
   let position: Point | null = null;
-  for (const { start, end, arc } of visiblePieces) {
+  for (const { start, end, arc } of cutout ? cutPieces(pieces, cutout, ARC_HALVING_COUNT) : pieces) {
     if (start !== position) data += `M${formatPoint(start.x, start.y)}`;
-    data +=
-      (arc ? createArcCommand(arc.radius, arc.radius, arc.isClockwise) : 'L') + formatPoint(end.x, end.y);
+    data += (arc?.command ?? 'L') + formatPoint(end.x, end.y);
     position = end;
   }
   return data === '' ? `M${formatPoint(origin.x, origin.y)}` : data;

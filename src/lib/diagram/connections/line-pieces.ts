@@ -1,20 +1,24 @@
 import { getDistance, interpolatePoint, type Point } from '@/lib/geometry';
 
+import { createArcCommand } from '../path';
 import { JUMP_RADIUS, type JumpDistances } from './crossings';
 
 export interface Arc {
   readonly radius: number;
   readonly isClockwise: boolean;
+  /** The path command without its end point. */
+  readonly command: string;
 }
 
-/** A straight piece of a line, or a circular arc of less than 180°. */
+/** A straight piece of a line, or a circular arc of at most 180°. */
 export interface LinePiece {
   readonly start: Point;
   readonly end: Point;
   readonly arc?: Arc;
 }
 
-interface RoundedBend extends Arc {
+interface RoundedBend {
+  readonly arc: Arc;
   /** The distance from the bend to each end of its arc. */
   readonly tangentLength: number;
 }
@@ -22,6 +26,12 @@ interface RoundedBend extends Arc {
 /** The greatest distance from a bend to the center of its arc. */
 const MAX_BEND_CENTER_DISTANCE = 14;
 const MIN_TANGENT_LENGTH = 0.5;
+const CLOCKWISE_JUMP = createArc(JUMP_RADIUS, true);
+const COUNTERCLOCKWISE_JUMP = createArc(JUMP_RADIUS, false);
+
+function createArc(radius: number, isClockwise: boolean): Arc {
+  return { radius, isClockwise, command: createArcCommand(radius, radius, isClockwise) };
+}
 
 /** Returns `null` for a bend too flat or too small to round. */
 function roundBend(previous: Point, bend: Point, next: Point): RoundedBend | null {
@@ -33,7 +43,7 @@ function roundBend(previous: Point, bend: Point, next: Point): RoundedBend | nul
   const centerDistance = Math.min(MAX_BEND_CENTER_DISTANCE, incomingLength / 2, outgoingLength / 2);
   const tangentLength = centerDistance * Math.cos(halfAngle);
   if (tangentLength < MIN_TANGENT_LENGTH) return null;
-  return { tangentLength, radius: centerDistance * Math.sin(halfAngle), isClockwise: cross > 0 };
+  return { tangentLength, arc: createArc(centerDistance * Math.sin(halfAngle), cross > 0) };
 }
 
 /** Returns the first and last distance of each group of jumps that overlap, within `min` to `max`. */
@@ -43,7 +53,7 @@ function groupJumps(
   max: number,
 ): { first: number; last: number }[] {
   const groups: { first: number; last: number }[] = [];
-  for (const distance of [...distances].sort((a, b) => a - b)) {
+  for (const distance of Float64Array.from(distances).sort()) {
     if (distance - JUMP_RADIUS < min || distance + JUMP_RADIUS > max) continue;
     const group = groups[groups.length - 1];
     if (group && distance - group.last < 2 * JUMP_RADIUS) group.last = distance;
@@ -67,7 +77,7 @@ export function createLinePieces(points: readonly Point[], jumps: JumpDistances)
     const directionX = (end.x - start.x) / length;
     const directionY = (end.y - start.y) / length;
     // A jump bulges to the right of the upward direction, whichever way the line runs.
-    const arc = { radius: JUMP_RADIUS, isClockwise: directionY > 0 };
+    const arc = directionY > 0 ? CLOCKWISE_JUMP : COUNTERCLOCKWISE_JUMP;
     const height = arc.isClockwise ? JUMP_RADIUS : -JUMP_RADIUS;
     const getPoint = (along: number, across: number): Point => ({
       x: start.x + directionX * along + directionY * across,
@@ -75,8 +85,10 @@ export function createLinePieces(points: readonly Point[], jumps: JumpDistances)
     });
     for (const { first, last } of groupJumps(distances, getDistance(start, position), maxDistance)) {
       extendTo(getPoint(first - JUMP_RADIUS, 0));
-      extendTo(getPoint(first, height), arc);
-      extendTo(getPoint(last, height));
+      if (last > first) {
+        extendTo(getPoint(first, height), arc);
+        extendTo(getPoint(last, height));
+      }
       extendTo(getPoint(last + JUMP_RADIUS, 0), arc);
     }
   }
@@ -92,7 +104,7 @@ export function createLinePieces(points: readonly Point[], jumps: JumpDistances)
     if (distances) addJumps(start, end, distances, straightLength);
     if (bend) {
       extendTo(interpolatePoint(start, end, straightLength / length));
-      extendTo(interpolatePoint(end, next, bend.tangentLength / getDistance(end, next)), bend);
+      extendTo(interpolatePoint(end, next, bend.tangentLength / getDistance(end, next)), bend.arc);
     } else {
       extendTo(end);
     }

@@ -1,13 +1,11 @@
 import { getDistance, type Point, type Rect } from '@/lib/geometry';
 import type { Bendpoint, DiagramConnection } from '@/lib/model/diagram-content';
 
-import { getAnchor, getPixelCenter, getPixelMidpoint } from './anchors';
+import { floorToPixel, getAnchor, getPixelCenter, getPixelMidpoint } from './anchors';
 import type { Router } from './router';
 
 const PARALLEL_SPACING = 10;
 const SELF_LOOP_MARGIN = 25;
-/** Keeps a whole number whole when the interpolation falls short of it by a rounding error. */
-const FLOOR_EPSILON = 1e-9;
 
 function resolveBendpoints(bendpoints: readonly Bendpoint[], source: Rect, target: Rect): Point[] {
   const start = getPixelCenter(source);
@@ -16,8 +14,7 @@ function resolveBendpoints(bendpoints: readonly Bendpoint[], source: Rect, targe
     if ('x' in bendpoint) return bendpoint;
     // Archi holds the weight in single precision, which can move an anchor to another side.
     const weight = Math.fround((index + 1) / (bendpoints.length + 1));
-    const interpolate = (a: number, b: number): number =>
-      Math.floor(a * (1 - weight) + b * weight + FLOOR_EPSILON);
+    const interpolate = (a: number, b: number): number => floorToPixel(a * (1 - weight) + b * weight);
     return {
       x: interpolate(start.x + bendpoint.startX, end.x + bendpoint.endX),
       y: interpolate(start.y + bendpoint.startY, end.y + bendpoint.endY),

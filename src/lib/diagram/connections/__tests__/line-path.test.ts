@@ -38,15 +38,13 @@ describe('jumps', () => {
 
   it('lets a vertical line jump over a horizontal one, bulging right', () => {
     expect(drawLines(['50,0 50,100', HORIZONTAL])).toEqual([
-      'M50,0L50,45A5 5 0 0 1 55,50A5 5 0 0 1 50,55L50,100',
+      'M50,0L50,45A5 5 0 0 1 50,55L50,100',
       'M0,50L100,50',
     ]);
   });
 
   it('bulges to the same side in the opposite direction', () => {
-    expect(drawLines([HORIZONTAL, '50,100 50,0'])[1]).toBe(
-      'M50,100L50,55A5 5 0 0 0 55,50A5 5 0 0 0 50,45L50,0',
-    );
+    expect(drawLines([HORIZONTAL, '50,100 50,0'])[1]).toBe('M50,100L50,55A5 5 0 0 0 50,45L50,0');
   });
 
   it('lets the line with the larger counterclockwise angle jump', () => {
