@@ -5,35 +5,73 @@ import { Sizes, Spacing } from '@/constants/theme';
 import { useTranslator } from '@/store/language-store';
 
 import { AppText } from './app-text';
+import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { Touchable } from './touchable';
 
 interface PanelHeaderProps {
   title: string;
   subtitle?: string;
+  subtitleIcon?: ReactNode;
   leading?: ReactNode;
+  /** Makes the title a button that opens the details of what it names. */
+  titleAction?: { label: string; onPress: () => void };
   /** Controls before the close button. */
   trailing?: ReactNode;
   /** The header has no close button without it. */
   onClose?: () => void;
 }
 
-export function PanelHeader({ title, subtitle, leading, trailing, onClose }: PanelHeaderProps): ReactNode {
+export function PanelHeader({
+  title,
+  subtitle,
+  subtitleIcon,
+  leading,
+  trailing,
+  titleAction,
+  onClose,
+}: PanelHeaderProps): ReactNode {
   const { t } = useTranslator();
-  return (
-    <View style={styles.header}>
-      <View style={styles.summary}>
-        {leading}
-        <View style={styles.texts}>
-          <AppText role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+  const summary = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <View style={styles.subtitleLine}>
+            {subtitleIcon}
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+              style={styles.texts}
+            >
               {subtitle}
             </AppText>
-          ) : null}
-        </View>
+          </View>
+        ) : null}
       </View>
+    </>
+  );
+
+  return (
+    <View style={styles.header}>
+      {titleAction ? (
+        <Touchable
+          aria-label={titleAction.label}
+          feedback="fade"
+          onPress={titleAction.onPress}
+          style={styles.summary}
+        >
+          {summary}
+          <Icon name="info" color="textMuted" />
+        </Touchable>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
       {trailing}
       {onClose && <IconButton variant="tile" icon="x" label={t('common.close')} onPress={onClose} />}
     </View>
@@ -57,4 +95,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   texts: { flex: 1 },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

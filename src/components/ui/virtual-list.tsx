@@ -1,24 +1,80 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
 
+/** A scroll offset relative to a row, because the heights of the rows above it are estimates after a remount. */
+export interface ScrollPosition {
+  /** The result of `keyExtractor` for the row. */
+  readonly rowKey: string;
+  /** The distance from the top of the row down to the top of the viewport. */
+  readonly offset: number;
+}
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  /** Called on mount only. Requires `keyExtractor`. */
+  getInitialPosition?: () => ScrollPosition | undefined;
+  /** Requires `keyExtractor`. */
+  onPositionChange?: (position: ScrollPosition) => void;
+}
+
+/** Returns the scroll position of `list` relative to the row at `index`. */
+export function getScrollPosition<Item>(list: FlashListRef<Item>, index: number): ScrollPosition | undefined {
+  const item = list.props.data?.[index];
+  const layout = list.getLayout(index);
+  const rowKey = item === undefined ? undefined : list.props.keyExtractor?.(item, index);
+  if (rowKey === undefined || !layout) return undefined;
+  return { rowKey, offset: list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - layout.y };
+}
+
 /** A virtualized list that fills the rest of its panel. */
-export function VirtualList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function VirtualList<Item>({
+  ref,
+  getInitialPosition,
+  onPositionChange,
+  onLoad,
+  onScroll,
+  ...listProps
+}: VirtualListProps<Item>): ReactNode {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  const [initialScroll] = useState(() => findScrollTarget(listProps, getInitialPosition?.()));
+
   return (
     <View style={styles.container}>
       <FlashList
+        ref={listRef}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        {...props}
+        initialScrollIndex={initialScroll?.index}
+        onLoad={async (info) => {
+          // `initialScrollIndex` aligns the row with the top edge, and has no offset parameter.
+          if (initialScroll) await listRef.current?.scrollToIndex(initialScroll);
+          onLoad?.(info);
+        }}
+        onScroll={(event) => {
+          const list = onPositionChange && listRef.current;
+          const position = list && getScrollPosition(list, list.getFirstVisibleIndex());
+          if (position) onPositionChange(position);
+          onScroll?.(event);
+        }}
+        {...listProps}
       />
     </View>
   );
+}
+
+function findScrollTarget<Item>(
+  { data, keyExtractor }: FlashListProps<Item>,
+  position: ScrollPosition | undefined,
+): { index: number; viewOffset: number } | undefined {
+  if (!position || !data) return undefined;
+  const index = data.findIndex((item, itemIndex) => keyExtractor?.(item, itemIndex) === position.rowKey);
+  return index < 0 ? undefined : { index, viewOffset: position.offset };
 }
 
 const styles = StyleSheet.create({
