@@ -14,6 +14,6 @@ export function DetailPanel(props: PanelProps): ReactNode {
 }
 
 function HalfSheet(props: PanelProps): ReactNode {
-  useCanvasInset(props.label, 'bottom', getHalfSheetHeight(useWindowDimensions().height));
+  useCanvasInset('half-sheet', 'bottom', getHalfSheetHeight(useWindowDimensions().height));
   return <Sheet {...props} height="half" />;
 }

@@ -30,7 +30,7 @@ export function SidePanel({ side, header, children, ...surfaceProps }: SidePanel
   const width = Math.round(clamp(useWindowDimensions().width * WIDTH_RATIO, minWidth, maxWidth));
   const top = margins.top + (useLayout() === 'wide' ? Sizes.toolbar + Spacing.md : 0);
   const bottom = Math.max(margins.bottom, keyboardHeight + Spacing.sm);
-  useCanvasInset(surfaceProps.label, side, margins[side] + width);
+  useCanvasInset(`${side}-panel`, side, margins[side] + width);
   useDismiss(surfaceProps.onClose, side === 'right');
 
   return (

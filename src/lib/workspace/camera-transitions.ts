@@ -1,9 +1,11 @@
-import { panViewport, type Viewport, zoomViewport } from '../diagram/viewport';
+import { fitViewport, isSameViewport, panViewport, type Viewport, zoomViewport } from '../diagram/viewport';
 import { getCenter, type Point, type Size } from '../geometry';
 import { type Camera, FITTED_CAMERA } from './camera';
 import type { CanvasInset } from './canvas-insets';
 import { getCurrentEntry } from './history';
 import { getCanvasFrame, getCurrentScene, updateCamera, type WorkspaceState } from './workspace-state';
+
+const ZOOM_STEP_FACTOR = 1.25;
 
 export function fitView(state: WorkspaceState): WorkspaceState {
   return updateCamera(state, FITTED_CAMERA);
@@ -27,7 +29,14 @@ export function zoomTo(state: WorkspaceState, zoom: number, focalPoint?: Point):
     : state;
 }
 
-const ZOOM_STEP_FACTOR = 1.25;
+/** What a double-tap does: fit the view, or zoom a fitted view to 100% at `screenPoint`. */
+export function toggleFit(state: WorkspaceState, screenPoint: Point): WorkspaceState {
+  const { viewport } = getCurrentEntry(state.history).camera;
+  const scene = getCurrentScene(state);
+  const isFitted =
+    viewport && scene && isSameViewport(viewport, fitViewport(scene.bounds, getCanvasFrame(state)));
+  return isFitted ? zoomTo(state, 1, screenPoint) : fitView(state);
+}
 
 export function stepZoom(state: WorkspaceState, step: -1 | 1): WorkspaceState {
   const { viewport } = getCurrentEntry(state.history).camera;

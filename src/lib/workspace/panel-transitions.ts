@@ -1,5 +1,11 @@
 import { getLayout } from '../layout';
-import { type PanelName, type Subject, updateCamera, type WorkspaceState } from './workspace-state';
+import {
+  getVisiblePanels,
+  type PanelName,
+  type Subject,
+  updateCamera,
+  type WorkspaceState,
+} from './workspace-state';
 
 const MODAL_PANELS: readonly PanelName[] = ['palette', 'export', 'warnings'];
 
@@ -28,6 +34,10 @@ export function closePanel(state: WorkspaceState, panel: PanelName): WorkspaceSt
   );
   // Without this, the focused item would move to the center of the space that the panel frees.
   return panel === 'find' || panel === 'properties' ? updateCamera(closed, { focus: null }) : closed;
+}
+
+export function togglePanel(state: WorkspaceState, panel: PanelName): WorkspaceState {
+  return getVisiblePanels(state).includes(panel) ? closePanel(state, panel) : openPanel(state, panel);
 }
 
 /** Opens the properties panel on `subject`, with nothing to go back to. */

@@ -8,6 +8,7 @@ import {
   showProperties,
   startPresenting,
   stopPresenting,
+  togglePanel,
 } from './panel-transitions';
 import { resolveCamera, type WorkspaceState } from './workspace-state';
 
@@ -21,6 +22,7 @@ const transitions = {
   popSubject,
   startPresenting,
   stopPresenting,
+  togglePanel,
 };
 
 type Transitions = typeof transitions;

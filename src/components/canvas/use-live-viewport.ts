@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { DurationMs } from '@/constants/theme';
+import { isSameViewport, type Viewport } from '@/lib/diagram/viewport';
+
+const MOVE_TIMING = { duration: DurationMs.move, easing: Easing.out(Easing.cubic) };
+
+interface LiveViewport {
+  /** Changes on the UI thread during gestures and animations, without a React render. */
+  readonly liveViewport: SharedValue<Viewport>;
+  /** Where `liveViewport` last came to rest. The sharp layers are drawn for it. */
+  readonly settledViewport: Viewport;
+}
+
+/** Animates to `targetViewport` whenever it changes. */
+export function useLiveViewport(targetViewport: Viewport): LiveViewport {
+  const liveViewport = useSharedValue(targetViewport);
+  const [settledViewport, setSettledViewport] = useState(targetViewport);
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      const timing = isSameViewport(liveViewport.get(), targetViewport) ? { duration: 0 } : MOVE_TIMING;
+      // Reanimated's types accept an animated object only with an index signature, which a copy has.
+      liveViewport.set(
+        withTiming({ ...targetViewport }, timing, (isFinished) => {
+          if (isFinished) scheduleOnRN(setSettledViewport, targetViewport);
+        }),
+      );
+    });
+  }, [liveViewport, targetViewport]);
+
+  return { liveViewport, settledViewport };
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type AppTextProps } from './app-text';
+
+const TAIL_LENGTH = 9;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
+
+/** One line that keeps its end when it overflows, because many view names differ only there. */
+export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { text: string }): ReactNode {
+  // No-break spaces keep the space at the seam, which a text would otherwise drop.
+  const characters = [...text.replace(/\s+/g, '\u00a0')];
+  const isSplit = characters.length > 2 * TAIL_LENGTH && !RIGHT_TO_LEFT_LETTER.test(text);
+  const tailIndex = isSplit ? characters.length - TAIL_LENGTH : characters.length;
+  return (
+    <View style={styles.line}>
+      <AppText {...textProps} numberOfLines={1} style={styles.head}>
+        {characters.slice(0, tailIndex).join('')}
+      </AppText>
+      {isSplit && (
+        <AppText {...textProps} numberOfLines={1} style={styles.tail}>
+          {characters.slice(tailIndex).join('')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  head: { flexShrink: 1 },
+  tail: { flexShrink: 0, maxWidth: '60%' },
+});

@@ -1,0 +1,71 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
+import { Toolbar } from '@/components/ui/toolbar';
+import { MAX_TOOLBAR_FONT_SCALE, Sizes, Spacing } from '@/constants/theme';
+import { useCanvasInset } from '@/hooks/use-canvas-inset';
+import { useScreenMargins } from '@/hooks/use-screen-margins';
+import { useTranslator } from '@/store/language-store';
+import { useServices } from '@/store/services-store';
+import { useTheme } from '@/store/theme-store';
+import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+
+import { useViewSequence } from './use-view-sequence';
+
+/** The only control while presenting. The screen stays awake while it is mounted. */
+export function PresentationBar(): ReactNode {
+  const { t } = useTranslator();
+  const { colors } = useTheme();
+  const { keepAwake } = useServices();
+  const { bottom } = useScreenMargins();
+  const { canGoBack } = useWorkspace();
+  const { stepHistory, stopPresenting } = useWorkspaceActions();
+  const { index, viewCount, stepView } = useViewSequence();
+  useCanvasInset('presentation-bar', 'bottom', bottom + Sizes.toolbar);
+  useEffect(() => keepAwake.activate(), [keepAwake]);
+  const divider = <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+
+  return (
+    <Overlay style={[styles.host, { paddingBottom: bottom }]}>
+      <Toolbar>
+        <IconButton
+          icon="corner-up-left"
+          label={t('workspace.back')}
+          isDisabled={!canGoBack}
+          onPress={() => stepHistory(-1)}
+        />
+        {divider}
+        <IconButton
+          icon="chevron-left"
+          label={t('workspace.previousView')}
+          isDisabled={index === 0}
+          onPress={() => stepView(-1)}
+        />
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          style={styles.position}
+        >
+          {t('common.position', { index: index + 1, total: viewCount })}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t('workspace.nextView')}
+          isDisabled={index === viewCount - 1}
+          onPress={() => stepView(1)}
+        />
+        {divider}
+        <IconButton icon="x" label={t('workspace.exitPresentation')} onPress={stopPresenting} />
+      </Toolbar>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { alignItems: 'center', justifyContent: 'flex-end' },
+  divider: { width: 1, height: Spacing.xl, marginHorizontal: Spacing.xxs },
+  position: { minWidth: Spacing.xxxl, textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

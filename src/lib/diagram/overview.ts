@@ -1,0 +1,67 @@
+import { getIntersection, type Rect } from '../geometry';
+import { memoizeByIdentity } from '../model/memoize';
+import { createPolylinePath, createRectPath } from './path';
+import type { PathPrimitive, Scene, SceneNode } from './scene';
+
+const INK = '#000000';
+const MAX_TEXT_BAR_COUNT = 3;
+/** Strokes widen with the view, so that they stay visible when it is shown at this size. */
+const REFERENCE_SIZE_PX = 800;
+
+interface NodeGroup {
+  readonly sizeClass: number;
+  readonly depth: number;
+  readonly fill: string | undefined;
+  data: string;
+}
+
+/** Draws a view in low detail with a few paths: boxes in their colors, bars for text, and plain lines. */
+export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] => {
+  const strokeWidth = Math.max(1, Math.max(scene.bounds.width, scene.bounds.height) / REFERENCE_SIZE_PX / 2);
+  const boxes = groupNodes(scene.nodes).map(({ data, fill }): PathPrimitive => ({
+    kind: 'path',
+    data,
+    fill,
+    stroke: INK,
+    strokeOpacity: 0.3,
+    strokeWidth,
+  }));
+  const textBars = scene.nodes.flatMap(getTextBars).map(createRectPath).join('');
+  const lines = scene.connections.map(({ points }) => createPolylinePath(points)).join('');
+  const paths: PathPrimitive[] = [
+    ...boxes,
+    { kind: 'path', data: textBars, fill: INK, fillOpacity: 0.2 },
+    { kind: 'path', data: lines, stroke: INK, strokeOpacity: 0.55, strokeWidth },
+  ];
+  return paths.filter(({ data }) => data !== '');
+});
+
+/** Merging by color loses the paint order, so large boxes paint first and parents before their children. */
+function groupNodes(nodes: readonly SceneNode[]): NodeGroup[] {
+  const depthById = new Map<string | null, number>();
+  const groups = new Map<string, NodeGroup>();
+  for (const { id, parentId, visibleBounds, fillColor } of nodes) {
+    const depth = (depthById.get(parentId) ?? -1) + 1;
+    depthById.set(id, depth);
+    const area = visibleBounds.width * visibleBounds.height;
+    if (area === 0) continue;
+    const sizeClass = Math.floor(Math.log2(area) / 2);
+    const key = `${sizeClass} ${depth} ${fillColor}`;
+    const group = groups.get(key) ?? { sizeClass, depth, fill: fillColor ?? undefined, data: '' };
+    group.data += createRectPath(visibleBounds);
+    groups.set(key, group);
+  }
+  return [...groups.values()].sort((a, b) => b.sizeClass - a.sizeClass || a.depth - b.depth);
+}
+
+function getTextBars({ labelBounds, visibleBounds, fontSize }: SceneNode): Rect[] {
+  if (!labelBounds) return [];
+  const { x, y, width, height } = getIntersection(labelBounds, visibleBounds);
+  const barCount = Math.min(Math.floor(height / fontSize), MAX_TEXT_BAR_COUNT);
+  return Array.from({ length: barCount }, (_, index) => ({
+    x,
+    y: y + (index * 1.2 + 0.35) * fontSize,
+    width,
+    height: fontSize / 2,
+  }));
+}
