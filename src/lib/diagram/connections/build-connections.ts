@@ -43,8 +43,8 @@ interface ConnectionLayout {
 const NO_CORNER_RADIUS: Size = { width: 0, height: 0 };
 /** The margin around a connection when another connection ends on it. */
 const ANCHOR_MARGIN = 10;
-/** The gap between a label and its own line. */
-const LABEL_CLEARANCE = 1;
+/** The gap between a label and its own line. It sets a strength of "-" apart from the dashes. */
+const LABEL_CLEARANCE = 2;
 
 function joinsParentAndChild({ sourceId, targetId }: DiagramConnection, anchorNodes: AnchorNodes): boolean {
   return anchorNodes.get(sourceId)?.parentId === targetId || anchorNodes.get(targetId)?.parentId === sourceId;

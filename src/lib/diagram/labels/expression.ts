@@ -2,6 +2,8 @@
 export type TokenResolver = (prefix: string, token: string) => string | null;
 
 const MAX_PASS_COUNT = 9;
+/** Counted over all passes. */
+const MAX_TOKEN_COUNT = 500;
 export const MAX_RESULT_LENGTH = 50_000;
 
 // Each pattern stops at the start of the next token, so it matches innermost tokens only and scans in linear time.
@@ -9,18 +11,6 @@ const ARGUMENTS = String.raw`[^$}]*(?:\$(?![a-z:]*\{)[^$}]*)*`;
 const VALUE_TOKEN = /\$([a-z:]*)\{([^{}]*)\}/g;
 const CONDITION_TOKEN = new RegExp(String.raw`\$\{(if|nvl):(${ARGUMENTS})\}`, 'g');
 const WORDWRAP_TOKEN = new RegExp(String.raw`\$\{wordwrap:(\d+):(${ARGUMENTS})\}`, 'g');
-
-/** Returns `null` if the substituted text exceeds `MAX_RESULT_LENGTH`. */
-function substituteValues(text: string, resolveToken: TokenResolver): string | null {
-  let length = text.length;
-  const result = text.replace(VALUE_TOKEN, (match: string, prefix: string, token: string) => {
-    if (length > MAX_RESULT_LENGTH) return '';
-    const value = resolveToken(prefix, token) ?? match;
-    length += value.length - match.length;
-    return value;
-  });
-  return length > MAX_RESULT_LENGTH ? null : result;
-}
 
 /** Splits `text` at the colons that no backslash escapes. */
 function splitArguments(text: string): string[] {
@@ -60,19 +50,30 @@ function evaluateWordwrap(_match: string, maxLength: string, text: string): stri
 
 /**
  * Evaluates a label expression by repeated substitution until the text repeats.
- * Returns `null` if it does not converge within `MAX_PASS_COUNT` passes and `MAX_RESULT_LENGTH` characters.
+ * Returns `null` if it exceeds `MAX_PASS_COUNT`, `MAX_TOKEN_COUNT` or `MAX_RESULT_LENGTH`.
  */
 export function evaluateExpression(expression: string, resolveToken: TokenResolver): string | null {
-  const previousTexts = new Set<string>();
   let text = expression.replace(/\\n/g, '\n');
+  let length = text.length;
+  let tokenCount = 0;
+  const exceedsLimit = (): boolean => length > MAX_RESULT_LENGTH || tokenCount > MAX_TOKEN_COUNT;
+
+  function substituteValue(match: string, prefix: string, token: string): string {
+    tokenCount++;
+    if (exceedsLimit()) return '';
+    const value = resolveToken(prefix, token) ?? match;
+    length += value.length - match.length;
+    return value;
+  }
+
+  const previousTexts = new Set<string>();
   while (!previousTexts.has(text)) {
     if (previousTexts.size === MAX_PASS_COUNT) return null;
     previousTexts.add(text);
-    const substitutedText = substituteValues(text, resolveToken);
-    if (substitutedText === null) return null;
-    text = substitutedText
-      .replace(CONDITION_TOKEN, evaluateCondition)
-      .replace(WORDWRAP_TOKEN, evaluateWordwrap);
+    text = text.replace(VALUE_TOKEN, substituteValue);
+    if (exceedsLimit()) return null;
+    text = text.replace(CONDITION_TOKEN, evaluateCondition).replace(WORDWRAP_TOKEN, evaluateWordwrap);
+    length = text.length;
   }
   return text.replace(/\\([:\\])/g, '$1');
 }

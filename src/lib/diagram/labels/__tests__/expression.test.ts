@@ -1,5 +1,5 @@
-import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import * as fc from 'fast-check';
+import { describe, expect, it, vi } from 'vitest';
 
 import { evaluateExpression, MAX_RESULT_LENGTH } from '../expression';
 
@@ -57,6 +57,12 @@ describe('evaluateExpression', () => {
     });
     expect(result).toBeNull();
     expect(callCount).toBeLessThan(100);
+  });
+
+  it('resolves a limited number of tokens in a text that grows exponentially', () => {
+    const resolveToken = vi.fn(() => '${a}${a}${a}');
+    expect(evaluateExpression('${a}', resolveToken)).toBeNull();
+    expect(resolveToken).toHaveBeenCalledTimes(500);
   });
 
   it('returns null for an expression longer than the limit', () => {
