@@ -1,1 +1,36 @@
-export const exporting = {} as const;
+export const exporting = {
+  title: 'Export or print',
+  kinds: {
+    png: 'Current view as PNG',
+    pdf: 'Current view as PDF',
+    allViews: 'All views as PDF',
+    print: 'Print',
+  },
+  pixelSize: '%{width} × %{height} px',
+  pdfDetail: 'Vector, selectable text',
+  allViewsDetail: { one: '%{count} page', other: '%{count} pages, in browser order' },
+  printDetail: 'Fitted to one page',
+  scale: 'Scale',
+  scaleFactor: '%{scale}×',
+  scaleReduced:
+    'This view is too large for %{scale}×, so the scale is reduced to %{percent}. A PDF keeps every detail.',
+  exportAction: 'Export',
+  printAction: 'Print',
+  progressTitles: {
+    png: 'Exporting the view…',
+    pdf: 'Exporting the view…',
+    allViews: 'Exporting all views…',
+    print: 'Preparing to print…',
+  },
+  exportCancelled: 'Export cancelled. No file was saved.',
+  printCancelled: 'Printing cancelled.',
+  exportFailedTitle: 'The export failed',
+  pngFailedMessage:
+    'The image could not be created. Free up some storage and retry, or choose a smaller scale.',
+  pdfFailedMessage: 'The PDF could not be created. Free up some storage, close other apps and retry.',
+  printFailedTitle: 'Printing failed',
+  printFailedMessage: 'The view could not be sent to a printer. Retry, or export it as a PDF.',
+  sharingUnavailableTitle: 'Sharing is unavailable',
+  sharingUnavailableMessage: '“%{fileName}” is ready, but the share sheet did not open. Retry to share it.',
+  backToChoices: 'Choose another option',
+} as const;

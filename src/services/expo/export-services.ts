@@ -1,13 +1,10 @@
-import * as StoreReview from 'expo-store-review';
-
 import type { ExportServices } from '../export';
+import { fileSharer } from './file-sharer';
+import { imageCapturer } from './image-capturer';
+import { pdfRenderer } from './pdf-renderer';
+import { printer } from './printer';
+import { ratingPrompter } from './rating-prompter';
 
 export function createExportServices(): ExportServices {
-  return {
-    ratingPrompter: {
-      async requestRating() {
-        if (await StoreReview.isAvailableAsync()) await StoreReview.requestReview();
-      },
-    },
-  };
+  return { imageCapturer, pdfRenderer, fileSharer, printer, ratingPrompter };
 }
