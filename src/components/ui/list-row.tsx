@@ -21,6 +21,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'children
   isCurrent?: boolean;
   hasDivider?: boolean;
   maxTitleLines?: number;
+  maxSubtitleLines?: number;
 }
 
 /** A row with 16 px of horizontal padding, so a list needs none of its own. */
@@ -34,6 +35,7 @@ export function ListRow({
   isCurrent = false,
   hasDivider = true,
   maxTitleLines = 3,
+  maxSubtitleLines = 2,
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
@@ -47,7 +49,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </AppText>
         ) : null}
