@@ -1,6 +1,6 @@
+import type { Checkpoint } from '../batching';
 import type { DiagramConnection, DiagramNode } from '../model/diagram-content';
 import type { Element, Folder, ModelItem, ModelWarning, Relationship, View } from '../model/model';
-import type { Checkpoint } from '../batching';
 import type { XmlElement } from './xml/xml-element';
 
 export type Mutable<T> = { -readonly [Key in keyof T]: T[Key] };

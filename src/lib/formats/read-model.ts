@@ -39,6 +39,8 @@ export interface ReadResult {
 
 type ReportProgress = (phase: ReadPhase, fraction: number) => void;
 
+/** Only progress and Cancel are on screen, and each yield can cost a frame. */
+const TIME_SLICE_MS = 70;
 const PARSING_START_FRACTION = 0.1;
 const PARSING_FRACTION = 0.85;
 
@@ -46,7 +48,7 @@ const PARSING_FRACTION = 0.85;
 export async function readModel(bytes: Uint8Array, options: ReadOptions): Promise<ReadResult> {
   if (bytes.length === 0) throw new ModelReadError('empty');
   if (bytes.length > MAX_FILE_BYTES) throw new ModelReadError('tooLarge');
-  const checkpoint = createCheckpoint(options.signal);
+  const checkpoint = createCheckpoint(options.signal, TIME_SLICE_MS);
   const reportProgress = createProgressReporter(options.onProgress);
 
   const archive = isZipFile(bytes) ? openModelArchive(bytes, checkpoint) : undefined;

@@ -1,15 +1,15 @@
 import { XMLParser, type MatcherView } from 'fast-xml-parser';
 
+import { MAX_NESTING_DEPTH } from '../read-error';
 import { decodeReferences } from './decode-references';
 import { CDATA, COMMENT_OR_INSTRUCTION, createErrorAt, type XmlBatch } from './split-xml';
-import { MAX_NESTING_DEPTH } from '../read-error';
 import { removePrefix, type XmlAttributes, type XmlElement } from './xml-element';
 
 /** These tags are the bulk of a model file. */
 const RECORD_NAMES = new Set(['element', 'relationship', 'view']);
 
 // fast-xml-parser copies text one character at a time, so indentation and comments are removed first.
-const IGNORABLE_REGEX = new RegExp(String.raw`(${CDATA})|${COMMENT_OR_INSTRUCTION}|(>)\s+(?=<[^/!?])`, 'g');
+const IGNORABLE_REGEX = new RegExp(String.raw`(${CDATA})|${COMMENT_OR_INSTRUCTION}|(>)\s+(?=<[^!?])`, 'g');
 
 const doNothing = (): void => {};
 
@@ -24,7 +24,7 @@ export class RecordParser {
   private completedRecords: XmlElement[] = [];
   private reopenedTagCount = 0;
 
-  // Both callbacks discard their input, so fast-xml-parser builds no tree of its own.
+  // `updateTag` and `tagValueProcessor` discard their input, so fast-xml-parser builds no tree of its own.
   private readonly parser = new XMLParser({
     preserveOrder: true,
     ignoreAttributes: false,
@@ -39,6 +39,8 @@ export class RecordParser {
       setXmlVersion: doNothing,
       reset: doNothing,
     },
+    // `null` keeps a value as it is, and skips the library's conversions.
+    attributeValueProcessor: () => null,
     updateTag: (qualifiedName, path, attributes) => {
       if (this.reopenedTagCount > 0) this.reopenedTagCount--;
       else this.openElement(qualifiedName, attributes, (path as MatcherView).getDepth());
