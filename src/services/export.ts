@@ -25,8 +25,11 @@ export interface FileSharer {
 export type PrintResult = 'printed' | 'cancelled';
 
 export interface Printer {
-  /** Prints the PDF at `path` in `cacheStore`. Resolves when the dialog has closed. Only iOS reports `cancelled`. */
-  printPdf(path: string, isLandscape: boolean): Promise<PrintResult>;
+  /**
+   * Prints the PDF at `path` in `cacheStore`, whose content is `page`. Resolves when the dialog has closed.
+   * Only iOS reports `cancelled`.
+   */
+  printPdf(path: string, page: PrintPage): Promise<PrintResult>;
 }
 
 export interface RatingPrompter {

@@ -43,10 +43,10 @@ export function createFakeExportServices() {
     },
   };
   const printer = {
-    jobs: [] as { path: string; isLandscape: boolean }[],
+    jobs: [] as { path: string; page: PrintPage }[],
     onCall: async (): Promise<PrintResult> => 'printed',
-    async printPdf(path: string, isLandscape: boolean) {
-      printer.jobs.push({ path, isLandscape });
+    async printPdf(path: string, page: PrintPage) {
+      printer.jobs.push({ path, page });
       return printer.onCall();
     },
   };

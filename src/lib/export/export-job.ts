@@ -8,7 +8,7 @@ import type { Translator } from '@/locales/translator';
 
 import { createFileName, type ExportFormat } from './file-name';
 import { getPngSize, type PngScale, type PngSize } from './png-size';
-import { createPaperPage, createViewPage, isLandscape, type PrintPage } from './print-page';
+import { createPaperPage, createViewPage, type PrintPage } from './print-page';
 
 export type ExportKind = 'png' | 'pdf' | 'allViews' | 'print';
 
@@ -36,8 +36,6 @@ export interface PngJob extends JobFields {
 export interface PdfJob extends JobFields {
   readonly format: 'pdf';
   readonly title: string;
-  /** The orientation that the print dialog proposes. */
-  readonly isLandscape: boolean;
   readonly createPage: (index: number) => PrintPage;
 }
 
@@ -53,7 +51,6 @@ function createAllViewsJob({ model, modelName }: ExportSource, { t, language }: 
     fileName: createFileName(modelName, t('common.untitledModel'), 'pdf'),
     viewNames,
     title: modelName,
-    isLandscape: true,
     createPage: (index) =>
       createPaperPage(buildScene(model, views[index]), {
         heading: {
@@ -84,7 +81,6 @@ export function createExportJob(
     ...fields,
     format: 'pdf',
     title,
-    isLandscape: isLandscape(scene.bounds),
     createPage: () =>
       kind === 'pdf'
         ? createViewPage(scene)

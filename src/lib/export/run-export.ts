@@ -46,7 +46,7 @@ async function createFile(job: ExportJob, context: ExportContext): Promise<strin
 async function deliverFile(job: ExportJob, path: string, context: ExportContext): Promise<ExportStatus> {
   context.onStatus({ phase: 'delivering' });
   if (job.kind === 'print' && job.format === 'pdf') {
-    const result = await context.printer.printPdf(path, job.isLandscape);
+    const result = await context.printer.printPdf(path, job.createPage(0));
     return { phase: result === 'printed' ? 'succeeded' : 'cancelled' };
   }
   return context.fileSharer.shareFile(path, job.format).then(

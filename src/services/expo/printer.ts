@@ -2,6 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, type PrintOptions } from 'expo-print';
 import { AppState, Platform } from 'react-native';
 
+import { isLandscape } from '@/lib/export/print-page';
+
 import type { Printer, PrintResult } from '../export';
 
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
@@ -29,10 +31,10 @@ async function printOnAndroid(options: PrintOptions): Promise<PrintResult> {
 
 export const printer: Printer = {
   // The system fits a PDF page to the chosen paper, whereas HTML would be laid out again and could overflow.
-  printPdf(path, isLandscape) {
+  printPdf(path, page) {
     const options = {
       uri: new File(Paths.cache, path).uri,
-      orientation: isLandscape ? 'landscape' : 'portrait',
+      orientation: isLandscape(page.size) ? 'landscape' : 'portrait',
     };
     return Platform.OS === 'ios' ? printOnIos(options) : printOnAndroid(options);
   },
