@@ -15,7 +15,10 @@ const MODEL_FILE_ENTRY = /\.(archimate|xml)$/i;
 /** Entries are unpacked on demand, into memory. An entry name is only ever a map key. */
 export function openModelArchive(bytes: Uint8Array, checkpoint: Checkpoint): ModelArchive {
   const entriesByName = listEntries(bytes);
-  const totalSize = [...entriesByName.values()].reduce((sum, entry) => sum + entry.size, 0);
+  const totalSize = [...entriesByName.values()].reduce(
+    (sum, entry) => sum + Math.max(entry.size, entry.compressedSize),
+    0,
+  );
   if (totalSize > MAX_FILE_BYTES) throw new ModelReadError('archiveTooLarge');
 
   const modelName = findModelEntryName([...entriesByName.keys()]);
