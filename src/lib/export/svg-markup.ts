@@ -8,8 +8,9 @@ const ENTITIES: Readonly<Record<string, string>> = {
   "'": '&#39;',
 };
 
-/** Markup characters, and code units that XML 1.0 forbids. With the `u` flag only a lone surrogate matches. */
-const UNSAFE_CHARACTER = /[&<>"'\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff\ufffe\uffff]/gu;
+/** A surrogate pair, a markup character, or a code unit that XML 1.0 forbids. */
+const SPECIAL_CHARACTER =
+  /[\ud800-\udbff][\udc00-\udfff]|[&<>"'\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff\ufffe\uffff]/g;
 
 /** The attributes whose SVG name is not the camel case name in kebab case. */
 const ATTRIBUTE_NAMES: Readonly<Record<string, string>> = {
@@ -21,7 +22,9 @@ const ATTRIBUTE_NAMES: Readonly<Record<string, string>> = {
 
 /** Escapes `text` for XML or HTML content and attribute values. Forbidden characters become U+FFFD. */
 export function escapeXml(text: string): string {
-  return text.replace(UNSAFE_CHARACTER, (character) => ENTITIES[character] ?? '\ufffd');
+  return text.replace(SPECIAL_CHARACTER, (match) =>
+    match.length === 2 ? match : (ENTITIES[match] ?? '\ufffd'),
+  );
 }
 
 function getAttributeName(key: string): string {

@@ -56,9 +56,11 @@ export const CORE_FIGURES = {
     topTextInset: 20,
   },
   interface: fitTallFigure(1, (size) => [{ data: ellipse(0, 0, size, size) }]),
-  interaction: fitTallFigure(1 / 0.86, (width, height) => [
-    { data: `${arc(0, 0, height, height, 90, 180)}Z${arc(width - height, 0, height, height, -90, 180)}Z` },
-  ]),
+  interaction: fitTallFigure(1 / 0.86, (width, height) => {
+    const createHalf = (centerX: number, startAngle: number): string =>
+      `${arc(centerX - 0.49 * height, 0, 0.98 * height, height, startAngle, 180)}Z`;
+    return [{ data: createHalf(width / 2 - 0.07 * height, 90) + createHalf(width / 2 + 0.07 * height, -90) }];
+  }),
   systemSoftware: fitFigure(1, (size) => {
     const diameter = (2 * size) / 3;
     return [
@@ -111,19 +113,16 @@ export const CORE_FIGURES = {
   }),
   equipment: fitTallFigure(1, (size) => {
     const createGear = (x: number, y: number, radius: number): string =>
-      gear([x * size, y * size], 8, radius / 3, 0.77 * radius, radius);
-    return [{ data: createGear(0.39, 0.67, size / 3) + createGear(0.75, 0.27, size / 4) }];
+      gear([x * size, y * size], 8, radius / 3, 0.77 * radius, radius, 0.15);
+    return [{ data: createGear(0.39, 0.67, 0.32 * size) + createGear(0.75, 0.27, 0.245 * size) }];
   }),
   facility: fitTallFigure(1, (size) => {
-    const roof: Coordinates[] = [
-      [1, 0.5],
-      [0.7, 0.7],
-      [0.7, 0.5],
-      [0.4, 0.7],
-      [0.4, 0.5],
-      [0.1, 0.7],
-    ];
-    return [{ data: polygon(...scalePoints(size, size, [[0, 0], [0, 1], [1, 1], ...roof, [0.1, 0]])) }];
+    const step = size / 7;
+    const roof = [1, 3, 5].flatMap((index): Coordinates[] => [
+      [index * step, 0.7 * size],
+      [(index + 2) * step, size / 2],
+    ]);
+    return [{ data: polygon([0, 0], [step, 0], ...roof, [size, size], [0, size]) }];
   }),
   material: fitTallFigure(10 / 9, (width, height) => {
     const scale = (...points: Coordinates[]): Coordinates[] => scalePoints(width, height, points);

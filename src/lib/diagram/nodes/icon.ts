@@ -48,7 +48,8 @@ function drawIcon(icon: Icon, origin: Point, stroke: string, fill?: string): Pat
 }
 
 export function drawCornerIcon(icon: Icon, bounds: Rect, color: string): PathPrimitive[] {
-  const origin = { x: bounds.x + bounds.width - icon.origin[0], y: bounds.y + icon.origin[1] };
+  // The half pixel puts 1 px strokes on the pixel grid, like the outline.
+  const origin = { x: bounds.x + bounds.width - icon.origin[0] + 0.5, y: bounds.y + icon.origin[1] + 0.5 };
   const primitives = drawIcon(icon, origin, color);
   const { x, y, height } = getIconBounds(icon);
   const isInside = origin.x + x >= bounds.x && origin.y + y + height <= bounds.y + bounds.height;

@@ -251,13 +251,13 @@ export const ICONS = {
     textInset: 22,
     shape: rect(0, 0, 5, 5) + rect(0, 9, 5, 5),
     lines:
-      horizontalLine(2, 7, 14) + horizontalLine(12, 7, 14) + rect(8, 6, 2, 2) + horizontalLine(7, 11, 14),
+      horizontalLine(3, 7, 13) + horizontalLine(12, 7, 13) + rect(8, 6, 2, 2) + horizontalLine(7, 11, 13),
   },
   sketchView: {
     origin: [19, 6],
     textInset: 22,
-    shape: polygon([0, 14], [1, 9.5], [10.5, 0], [14, 3.5], [4.5, 13]),
-    lines: polyline([1, 9.5], [4.5, 13]),
+    shape: rect(0, 0, 8, 5) + rect(4, 9, 8, 5),
+    lines: polyline([2, 5], [2, 11.5], [4, 11.5]),
   },
   canvasView: {
     origin: [19, 6],

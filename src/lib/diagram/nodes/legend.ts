@@ -1,6 +1,6 @@
 import { containsRect, intersectsRect, type Rect, type Size } from '@/lib/geometry';
 import type { DiagramNode, LegendOptions } from '@/lib/model/diagram-content';
-import { ELEMENT_TYPES, RELATIONSHIP_TYPES } from '@/lib/model/element-types';
+import { LAYERS } from '@/lib/model/element-types';
 import type { Concept, Model, View } from '@/lib/model/model';
 import { BLACK, getDefaultFillColor } from '../colors';
 import { createRelationshipIcon } from '../connections/relationship-icon';
@@ -12,7 +12,7 @@ import { drawCenteredIcon } from './icon';
 
 interface LegendEntry {
   readonly label: string;
-  /** The first concept of the view with this type or specialization. */
+  /** A concept of the view with this type or specialization. */
   readonly concept: Concept;
 }
 
@@ -66,9 +66,10 @@ function getEntryLabel(concept: Concept, options: LegendOptions): string | null 
   return (isElement ? options.showsElements : options.showsRelationships) ? getTypeLabel(concept) : null;
 }
 
+/** Entries of equal rank are sorted by name. */
 function getSortRank({ concept }: LegendEntry, { sortOrder }: LegendOptions): number {
-  if (concept.kind === 'element') return sortOrder === 'layer' ? ELEMENT_TYPES.indexOf(concept.type) : 0;
-  return ELEMENT_TYPES.length + (sortOrder === 'layer' ? RELATIONSHIP_TYPES.indexOf(concept.type) : 0);
+  if (concept.kind === 'relationship') return LAYERS.length;
+  return sortOrder === 'layer' ? LAYERS.indexOf(concept.layer) : 0;
 }
 
 function layoutLegend(node: DiagramNode, model: Model, view: View): LegendLayout {

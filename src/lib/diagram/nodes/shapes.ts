@@ -91,24 +91,26 @@ export function stairs(side: number): string {
 
 /** The corners of one tooth: the angle as a share of the pitch, and whether the corner lies at the tip. */
 const TOOTH_CORNERS = [
-  [-0.28, false],
-  [-0.16, true],
-  [0.16, true],
-  [0.28, false],
+  [-0.25, false],
+  [-0.15, true],
+  [0.15, true],
+  [0.25, false],
 ] as const;
 
+/** `phase` rotates the gear clockwise, as a share of the pitch. */
 export function gear(
   center: Coordinates,
   toothCount: number,
   holeRadius: number,
   rootRadius: number,
   tipRadius: number,
+  phase: number = 0,
 ): string {
   const [centerX, centerY] = center;
   const points: Coordinates[] = [];
   for (let tooth = 0; tooth < toothCount; tooth++) {
     for (const [pitchOffset, isTip] of TOOTH_CORNERS) {
-      const angle = ((tooth + pitchOffset) * 2 * Math.PI) / toothCount;
+      const angle = ((tooth + phase + pitchOffset) * 2 * Math.PI) / toothCount;
       const radius = isTip ? tipRadius : rootRadius;
       points.push([centerX + radius * Math.cos(angle), centerY + radius * Math.sin(angle)]);
     }

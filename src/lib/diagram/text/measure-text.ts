@@ -3,10 +3,17 @@ import type { TextStyle } from './text-style';
 
 type FontVariant = keyof typeof ADVANCE_RUNS;
 
-/** Estimates for the system's fallback font: first code point, last code point, advance width in em. */
+/**
+ * Estimates for the system's fallback font: first code point, last code point, advance width in em. The first
+ * matching range applies.
+ */
 const FALLBACK_ADVANCES: readonly (readonly [number, number, number])[] = [
   [0x064b, 0x065f, 0], // Arabic vowel marks
-  [0x0600, 0x06ff, 0.5], // Arabic
+  [0x0622, 0x0627, 0.3], // Arabic alef
+  [0x0633, 0x0638, 1], // Arabic seen to zah
+  [0x0644, 0x0644, 0.4], // Arabic lam
+  [0x0649, 0x0649, 0.8], // Arabic alef maksura
+  [0x0600, 0x06ff, 0.55], // Other Arabic
   [0x1100, 0x115f, 1], // Hangul leading consonants
   [0x1160, 0x11ff, 0], // Hangul vowels and trailing consonants
   [0x200b, 0x206f, 0], // Format characters

@@ -19,6 +19,8 @@ const LINE_TERMINATOR = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const TAB_REPLACEMENT = '    ';
 /** Matches most words. They have no break opportunity, which spares the line breaker. */
 const PLAIN_WORD = /^[\w.,]+$/;
+/** A word that must be split is split after punctuation, if that suffices. */
+const PART_UP_TO_PUNCTUATION = /[^.,:;&)\]]*[.,:;&)\]]+|[^.,:;&)\]]+/g;
 
 /** Splits `word` at its Unicode line break opportunities. As in Archi, a slash is not one. */
 function splitIntoSegments(word: string): string[] {
@@ -60,14 +62,23 @@ function wrapParagraph(paragraph: string, style: TextStyle, options: WrapOptions
     pendingSpaceCount = 0;
   }
 
-  function appendSegment(segment: string, segmentWidth: number): void {
-    if (!fitsLine(segmentWidth)) breakLine();
-    if (segmentWidth <= maxWidth || !splitsWords) return appendPart(segment, segmentWidth);
-    for (const character of segment) {
+  function appendCharacters(characters: string): void {
+    for (const character of characters) {
       // A combining mark has no width, so it stays with its character.
       const characterWidth = measureText(character, style);
       if (characterWidth > 0 && !fitsLine(characterWidth)) breakLine();
       appendPart(character, characterWidth);
+    }
+  }
+
+  function appendSegment(segment: string, segmentWidth: number): void {
+    const isTooWide = splitsWords && segmentWidth > maxWidth;
+    const parts = isTooWide ? segment.match(PART_UP_TO_PUNCTUATION)! : [segment];
+    for (const part of parts) {
+      const partWidth = part === segment ? segmentWidth : measureText(part, style);
+      if (!fitsLine(partWidth)) breakLine();
+      if (isTooWide && partWidth > maxWidth) appendCharacters(part);
+      else appendPart(part, partWidth);
     }
   }
 

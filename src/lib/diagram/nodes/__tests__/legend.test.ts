@@ -54,6 +54,13 @@ describe('a legend', () => {
     expect(getLines(buildLegend(options)).map((line) => line.text)).toEqual(expectedLabels);
   });
 
+  it('sorts the types of one layer by name', () => {
+    const elements = ['Node', 'Artifact'].map((type) => createElement({ id: type, type }));
+    const nodes = elements.map(({ id }) => createNode({ id: `${id}-node`, refId: id }));
+    const legend = buildTestNode({ kind: 'legend', legend: OPTIONS }, { elements }, { nodes });
+    expect(getLines(legend).map((line) => line.text)).toEqual(['Artifact', 'Node']);
+  });
+
   it('fills one column after the other', () => {
     const legend = buildLegend({ rowsPerColumn: 3, columnWidthOffset: 10 });
     expect(getLines(legend)).toMatchObject([{ x: 31, y: 20 }, { y: 42 }, { y: 64 }, { x: 154, y: 20 }]);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getLineHeight, layoutText, measureText } from '..';
@@ -44,6 +44,8 @@ describe('wrapping', () => {
     ['not after a slash', 'Our input/output', ['Our', 'input/output']],
     ['not at a no-break space', 'Our order\u00a0intake', ['Our', 'order\u00a0intake']],
     ['a long word between characters', 'Versicherungsvertrag', ['Versicherungs', 'vertrag']],
+    ['a long word after punctuation', 'application.server', ['application.', 'server']],
+    ['before a slash that follows a space', 'Customer data /out', ['Customer data', '/out']],
     ['at CRLF, CR and LF', 'a\r\nb\rc\nd', ['a', 'b', 'c', 'd']],
     ['Cyrillic at spaces', 'Обробка замовлення', ['Обробка', 'замовлення']],
     ['Japanese between characters', '顧客管理システム基盤', ['顧客管理シス', 'テム基盤']],
