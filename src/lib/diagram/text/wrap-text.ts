@@ -19,8 +19,10 @@ const LINE_TERMINATOR = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const TAB_REPLACEMENT = '    ';
 /** Matches most words. They have no break opportunity, which spares the line breaker. */
 const PLAIN_WORD = /^[\w.,]+$/;
+/** Archi also breaks between a hyphen and a digit, and before an opening parenthesis. */
+const ADDITIONAL_BREAK = /(?<=\w-)(?=\d)|(?<=\w)(?=\()/;
 /** A word that must be split is split after punctuation, if that suffices. */
-const PART_UP_TO_PUNCTUATION = /[^.,:;&)\]]*[.,:;&)\]]+|[^.,:;&)\]]+/g;
+const PART_UP_TO_PUNCTUATION = /[^.,:;)\]]*[.,:;)\]]+|[^.,:;)\]]+/g;
 
 /** Splits `word` at its Unicode line break opportunities. As in Archi, a slash is not one. */
 function splitIntoSegments(word: string): string[] {
@@ -33,7 +35,7 @@ function splitIntoSegments(word: string): string[] {
     segments.push(word.slice(start, next.position));
     start = next.position;
   }
-  return segments;
+  return segments.flatMap((segment) => segment.split(ADDITIONAL_BREAK));
 }
 
 function wrapParagraph(paragraph: string, style: TextStyle, options: WrapOptions): MeasuredLine[] {

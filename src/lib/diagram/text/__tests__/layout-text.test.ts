@@ -41,6 +41,8 @@ describe('wrapping', () => {
   it.each([
     ['at spaces', 'Customer order intake', ['Customer', 'order intake']],
     ['after a hyphen', 'Customer-facing', ['Customer-', 'facing']],
+    ['between a hyphen and a digit', 'Our plan-20240101', ['Our plan-', '20240101']],
+    ['before a parenthesis', 'Our tool(scanner)', ['Our tool', '(scanner)']],
     ['not after a slash', 'Our input/output', ['Our', 'input/output']],
     ['not at a no-break space', 'Our order\u00a0intake', ['Our', 'order\u00a0intake']],
     ['a long word between characters', 'Versicherungsvertrag', ['Versicherungs', 'vertrag']],
