@@ -4,16 +4,17 @@ import { Sizes, Spacing } from '@/constants/theme';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useLayout } from '@/hooks/use-layout';
 import { useScreenMargins } from '@/hooks/use-screen-margins';
+import { useSideMargins } from '@/hooks/use-side-margins';
 import type { Raster } from '@/lib/diagram/raster-plan';
 import type { Scene } from '@/lib/diagram/scene';
 import { getFitZoom, toDiagramRect } from '@/lib/diagram/viewport';
 import { getCenter, type Size } from '@/lib/geometry';
-import { getVisibleRect } from '@/lib/workspace/canvas-insets';
 import { useWorkspace } from '@/store/workspace-store';
 
 export const MINIMAP_PADDING = 5;
 
-const INSET_ID = 'minimap';
+/** With less room between the side panels, the minimap lies above the zoom toolbar and not beside it. */
+const MIN_WIDTH_BESIDE_TOOLBAR = 460;
 const MAX_SIZES = {
   portrait: { width: 104, height: 84 },
   landscape: { width: 104, height: 72 },
@@ -29,9 +30,8 @@ interface MinimapLayout extends Raster {
 export function useMinimapLayout(scene: Scene): MinimapLayout {
   const layout = useLayout();
   const margins = useScreenMargins();
-  const { frame, insets, visiblePanels } = useWorkspace();
-  const { [INSET_ID]: _ownInset, ...otherInsets } = insets;
-  const freeRect = getVisibleRect(frame.size, Object.values(otherInsets));
+  const { left, right } = useSideMargins();
+  const { frame, visiblePanels } = useWorkspace();
 
   const zoom = getFitZoom(scene.bounds, MAX_SIZES[layout]);
   const mapSize = {
@@ -40,16 +40,14 @@ export function useMinimapLayout(scene: Scene): MinimapLayout {
   };
   const region = toDiagramRect({ x: 0, y: 0, ...mapSize }, { ...getCenter(scene.bounds), zoom }, mapSize);
 
-  const rightInset = frame.size.width - freeRect.x - freeRect.width;
-  const bottomInset = frame.size.height - freeRect.y - freeRect.height;
-  const right = Math.max(margins.right, rightInset + (layout === 'wide' ? Spacing.md : 0));
-  const bottom = layout === 'wide' ? margins.bottom : bottomInset + Spacing.sm;
+  const isBesideToolbar = layout === 'wide' && frame.size.width - left - right >= MIN_WIDTH_BESIDE_TOOLBAR;
+  const bottom = margins.bottom + (isBesideToolbar ? 0 : Sizes.toolbar + Spacing.sm);
   const isAtTop = layout !== 'wide' && visiblePanels.includes('find');
 
   // A fitted view stays clear of the minimap, on the axis on which the window has room to spare.
-  const isBeside = layout === 'landscape';
-  const extent = (isBeside ? right + mapSize.width : bottom + mapSize.height) + 2 * MINIMAP_PADDING;
-  useCanvasInset(INSET_ID, isBeside ? 'right' : 'bottom', isAtTop ? 0 : extent);
+  const isBesideView = layout === 'landscape';
+  const extent = (isBesideView ? right + mapSize.width : bottom + mapSize.height) + 2 * MINIMAP_PADDING;
+  useCanvasInset('minimap', isBesideView ? 'right' : 'bottom', isAtTop ? 0 : extent);
 
   return { position: isAtTop ? { right, top: margins.top } : { right, bottom }, mapSize, region, zoom };
 }

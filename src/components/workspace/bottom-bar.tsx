@@ -7,12 +7,12 @@ import { Sizes, Spacing } from '@/constants/theme';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useLayout } from '@/hooks/use-layout';
 import { useScreenMargins } from '@/hooks/use-screen-margins';
+import { useSideMargins } from '@/hooks/use-side-margins';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import { HistoryToolbar, PanelButton } from './toolbar-buttons';
 import type { CanvasToggles } from './use-canvas-toggles';
-import { useSideMargins } from './use-side-margins';
 import { ZoomIndicator } from './zoom-indicator';
 
 export function BottomBar({ toggles }: { toggles: CanvasToggles }): ReactNode {
@@ -23,7 +23,11 @@ export function BottomBar({ toggles }: { toggles: CanvasToggles }): ReactNode {
   const hasShapes = scene !== null && scene.nodes.length > 0;
   const hasOwnRow = hasShapes && layout === 'portrait';
   const isInMainRow = hasShapes && layout === 'landscape' && !insets['right-panel'];
-  useCanvasInset('bottom-bar', 'bottom', bottom + Sizes.toolbar);
+  useCanvasInset(
+    'bottom-bar',
+    'bottom',
+    bottom + Sizes.toolbar + (hasOwnRow ? Spacing.sm + Sizes.toolbar : 0),
+  );
 
   if (layout === 'wide') {
     return (

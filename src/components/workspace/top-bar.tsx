@@ -7,11 +7,11 @@ import { Sizes, Spacing } from '@/constants/theme';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useLayout } from '@/hooks/use-layout';
 import { useScreenMargins } from '@/hooks/use-screen-margins';
+import { useSideMargins } from '@/hooks/use-side-margins';
 import { useWorkspace } from '@/store/workspace-store';
 
 import { PaletteButton } from './palette-button';
 import { HistoryToolbar, HomeButton, PanelButton, PresentButton, SettingsButton } from './toolbar-buttons';
-import { useSideMargins } from './use-side-margins';
 import { ViewTitle } from './view-title';
 
 /** The top toolbars and the warning banner. It stays mounted while hidden, so a dismissed banner stays dismissed. */

@@ -41,8 +41,9 @@ export interface WorkspaceState {
   readonly insets: Readonly<Record<string, CanvasInset>>;
 }
 
-/** Below this width, an open browser would leave too little room for the canvas and the properties. */
-const MIN_WIDTH_FOR_OPEN_BROWSER = 1100;
+/** Below this width, a panel on each side would leave too little room for the canvas. */
+const MIN_WIDTH_FOR_TWO_SIDE_PANELS = 1000;
+const RIGHT_PANELS: readonly PanelName[] = ['properties', 'matchList'];
 
 export function createWorkspaceState(
   model: Model,
@@ -50,13 +51,11 @@ export function createWorkspaceState(
   canvasSize: Size,
 ): WorkspaceState {
   const view = (lastViewId === null ? undefined : model.views.get(lastViewId)) ?? findFirstView(model);
-  const hasRoomForBrowser =
-    getLayout(canvasSize) === 'wide' && canvasSize.width >= MIN_WIDTH_FOR_OPEN_BROWSER;
   return resolveCamera({
     model,
     history: createHistory({ viewId: view?.id ?? null, selectedItemId: null, camera: FITTED_CAMERA }),
     visitedViewIds: view ? [view.id] : [],
-    openPanels: !view || hasRoomForBrowser ? ['browser'] : [],
+    openPanels: !view || hasRoomForTwoSidePanels(canvasSize) ? ['browser'] : [],
     subjects: [],
     isPresenting: false,
     canvasSize,
@@ -78,9 +77,16 @@ export function getCanvasFrame({ canvasSize, insets }: WorkspaceState): CanvasFr
   return { size: canvasSize, visibleRect: getVisibleRect(canvasSize, Object.values(insets)) };
 }
 
-/** A compact layout shows only the topmost panel. Closing it brings back the one below. */
+/** Of the panels that need the same space, only the topmost shows. Closing it brings back the one below. */
 export function getVisiblePanels({ canvasSize, openPanels }: WorkspaceState): readonly PanelName[] {
-  return getLayout(canvasSize) === 'wide' ? openPanels : openPanels.slice(-1);
+  if (getLayout(canvasSize) !== 'wide') return openPanels.slice(-1);
+  const exclusivePanels = hasRoomForTwoSidePanels(canvasSize) ? RIGHT_PANELS : [...RIGHT_PANELS, 'browser'];
+  const topPanel = openPanels.findLast((panel) => exclusivePanels.includes(panel));
+  return openPanels.filter((panel) => !exclusivePanels.includes(panel) || panel === topPanel);
+}
+
+function hasRoomForTwoSidePanels(canvasSize: Size): boolean {
+  return getLayout(canvasSize) === 'wide' && canvasSize.width >= MIN_WIDTH_FOR_TWO_SIDE_PANELS;
 }
 
 export function getSubjectOfItem(item: SceneItem, viewId: string): Subject {

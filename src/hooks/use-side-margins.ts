@@ -1,6 +1,7 @@
 import { Spacing } from '@/constants/theme';
-import { useScreenMargins } from '@/hooks/use-screen-margins';
 import { useWorkspace } from '@/store/workspace-store';
+
+import { useScreenMargins } from './use-screen-margins';
 
 /** The distance from the window's left and right edges at which a bar is clear of the side panels. */
 export function useSideMargins(): { left: number; right: number } {
