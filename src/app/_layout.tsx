@@ -5,38 +5,42 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { AppProviders } from '@/components/app-providers';
+import { OpenStatusLayer } from '@/components/open/open-status-layer';
 import { DiagramFontAssets } from '@/constants/diagram-fonts';
 import { DurationMs } from '@/constants/theme';
 import { InterfaceFontAssets } from '@/constants/typography';
 import { OpenModelProvider } from '@/store/open-model-store';
+import { RecentModelsProvider } from '@/store/recent-models-store';
 import { useServices } from '@/store/services-store';
 import { useTheme } from '@/store/theme-store';
 
 export default function RootLayout(): ReactNode {
-  return (
-    <AppProviders>
-      <OpenModelProvider>
-        <RootStack />
-      </OpenModelProvider>
-    </AppProviders>
-  );
-}
-
-function RootStack(): ReactNode {
-  const { systemUi } = useServices();
-  const { colors, isDark } = useTheme();
   const [areFontsLoaded, fontError] = useFonts({
     ...InterfaceFontAssets,
     ...DiagramFontAssets,
     ...Feather.font,
   });
-  const isReady = areFontsLoaded || fontError !== null;
+  return (
+    <AppProviders>
+      <RecentModelsProvider>
+        {(areFontsLoaded || fontError !== null) && (
+          <OpenModelProvider>
+            <OpenStatusLayer>
+              <RootStack />
+            </OpenStatusLayer>
+          </OpenModelProvider>
+        )}
+      </RecentModelsProvider>
+    </AppProviders>
+  );
+}
 
-  useEffect(() => {
-    if (isReady) systemUi.hideSplash();
-  }, [systemUi, isReady]);
+/** Mounts when the settings, the fonts and Recent have loaded, and then ends the splash. */
+function RootStack(): ReactNode {
+  const { systemUi } = useServices();
+  const { colors, isDark } = useTheme();
+  useEffect(() => void systemUi.hideSplash(), [systemUi]);
 
-  if (!isReady) return null;
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
