@@ -21,7 +21,7 @@ export function readExchangeItem(xml: XmlElement, context: ExchangeContext): Mod
       const { propertyDefinitionRef, identifierref } = propertyXml.attributes;
       const property = {
         key: propertyDefinitionRef ?? identifierref ?? '',
-        value: collapseWhitespace(readText(propertyXml, 'value', language)),
+        value: collapseXmlWhitespace(readText(propertyXml, 'value', language)),
       };
       context.properties.push(property);
       return property;
@@ -31,7 +31,7 @@ export function readExchangeItem(xml: XmlElement, context: ExchangeContext): Mod
 
 /** Schema 2.1, folders and groups have `label` in place of `name`. */
 export function readName(xml: XmlElement, language: Language): string {
-  return collapseWhitespace(readText(xml, 'name', language) || readText(xml, 'label', language));
+  return collapseXmlWhitespace(readText(xml, 'name', language) || readText(xml, 'label', language));
 }
 
 /** Returns the text of the child `tagName` in `language`, or else in the first language that has any. */
@@ -57,6 +57,6 @@ export function resolvePropertyKeys(root: XmlElement, { language, properties }: 
   for (const property of properties) property.key = nameById.get(property.key) ?? property.key;
 }
 
-function collapseWhitespace(text: string): string {
+function collapseXmlWhitespace(text: string): string {
   return text.replace(/[ \t\n]{2,}|[\t\n]/g, ' ').trim();
 }
