@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { BackdropColor, DurationMs } from '@/constants/theme';
@@ -15,31 +15,28 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A full-screen layer that fades in and out. */
+/** A full-screen layer for positioning `children`, which fade by themselves. */
 export function Overlay({ isModal = false, onBackdropPress, style, children }: OverlayProps): ReactNode {
   return (
-    <Animated.View
-      entering={FADE_IN}
-      exiting={FADE_OUT}
-      accessibilityViewIsModal={isModal}
-      style={[styles.overlay, style]}
-    >
+    <View accessibilityViewIsModal={isModal} style={[styles.overlay, style]}>
       {isModal && (
-        <Pressable
-          testID="backdrop"
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onBackdropPress}
-          style={styles.backdrop}
-        />
+        <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
+          <Pressable
+            testID="backdrop"
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onBackdropPress}
+            style={styles.backdrop}
+          />
+        </Animated.View>
       )}
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: BackdropColor, cursor: 'auto' },
+  backdrop: { flex: 1, backgroundColor: BackdropColor, cursor: 'auto' },
 });

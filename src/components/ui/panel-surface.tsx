@@ -6,6 +6,7 @@ import { Radius, Shadows } from '@/constants/theme';
 import { useFocusTransfer } from '@/hooks/use-focus-transfer';
 import { useTheme } from '@/store/theme-store';
 
+import { FADE_IN, FADE_OUT } from './overlay';
 import type { PanelProps } from './panel-props';
 
 type PanelSurfaceProps = Omit<PanelProps, 'header'> &
@@ -23,7 +24,12 @@ export function PanelSurface({
   const { colors } = useTheme();
   const focusTarget = useFocusTransfer(hasOwnFocus);
   return (
-    <Animated.View onLayout={onLayout} style={[styles.surface, { backgroundColor: colors.surface }, style]}>
+    <Animated.View
+      entering={FADE_IN}
+      exiting={FADE_OUT}
+      onLayout={onLayout}
+      style={[styles.surface, { backgroundColor: colors.surface }, style]}
+    >
       <View
         ref={focusTarget}
         role="dialog"

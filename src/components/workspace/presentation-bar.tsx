@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { Overlay } from '@/components/ui/overlay';
+import { FADE_IN, FADE_OUT, Overlay } from '@/components/ui/overlay';
 import { Toolbar } from '@/components/ui/toolbar';
 import { MAX_TOOLBAR_FONT_SCALE, Sizes, Spacing } from '@/constants/theme';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
@@ -30,36 +31,38 @@ export function PresentationBar(): ReactNode {
 
   return (
     <Overlay style={[styles.host, { paddingBottom: bottom }]}>
-      <Toolbar>
-        <IconButton
-          icon="corner-up-left"
-          label={t('workspace.back')}
-          isDisabled={!canGoBack}
-          onPress={() => stepHistory(-1)}
-        />
-        {divider}
-        <IconButton
-          icon="chevron-left"
-          label={t('workspace.previousView')}
-          isDisabled={index === 0}
-          onPress={() => stepView(-1)}
-        />
-        <AppText
-          variant="captionStrong"
-          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-          style={styles.position}
-        >
-          {t('common.position', { index: index + 1, total: viewCount })}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label={t('workspace.nextView')}
-          isDisabled={index === viewCount - 1}
-          onPress={() => stepView(1)}
-        />
-        {divider}
-        <IconButton icon="x" label={t('workspace.exitPresentation')} onPress={stopPresenting} />
-      </Toolbar>
+      <Animated.View entering={FADE_IN} exiting={FADE_OUT}>
+        <Toolbar>
+          <IconButton
+            icon="corner-up-left"
+            label={t('workspace.back')}
+            isDisabled={!canGoBack}
+            onPress={() => stepHistory(-1)}
+          />
+          {divider}
+          <IconButton
+            icon="chevron-left"
+            label={t('workspace.previousView')}
+            isDisabled={index === 0}
+            onPress={() => stepView(-1)}
+          />
+          <AppText
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+            style={styles.position}
+          >
+            {t('common.position', { index: index + 1, total: viewCount })}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            label={t('workspace.nextView')}
+            isDisabled={index === viewCount - 1}
+            onPress={() => stepView(1)}
+          />
+          {divider}
+          <IconButton icon="x" label={t('workspace.exitPresentation')} onPress={stopPresenting} />
+        </Toolbar>
+      </Animated.View>
     </Overlay>
   );
 }
