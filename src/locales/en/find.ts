@@ -1,1 +1,15 @@
-export const find = {} as const;
+export const find = {
+  label: 'Find in view',
+  hint: 'Find a shape by name, text or ID',
+  shapesOnView: { one: '%{count} shape on this view', other: '%{count} shapes on this view' },
+  nextMatch: 'Next match',
+  previousMatch: 'Previous match',
+  close: 'Close Find',
+  showAllMatches: 'Show all matches',
+  matchList: 'Matches',
+  matchCount: { one: '%{count} match on this view', other: '%{count} matches on this view' },
+  noMatches: 'No matches on this view',
+  container: 'in %{name}',
+  matchedId: 'ID',
+  propertiesHint: 'Opens its properties',
+} as const;

@@ -1,0 +1,40 @@
+import type { View } from '../model/model';
+import type { GroupName } from './model-index';
+import type { ResultGroup, SearchResult } from './search-model';
+
+export type PaletteRow = { readonly key: string } & (
+  | { readonly kind: 'groupHeader'; readonly groupName: GroupName; readonly totalCount: number }
+  | { readonly kind: 'result'; readonly result: SearchResult }
+  | { readonly kind: 'showMore'; readonly groupName: GroupName; readonly hiddenCount: number }
+  | { readonly kind: 'visitedHeader' }
+  | { readonly kind: 'visitedView'; readonly view: View }
+);
+
+/** A group that is followed by another shows this many results, so that the next group starts on the screen. */
+export const PREVIEW_RESULT_COUNT = 4;
+
+export function listResultRows(
+  groups: readonly ResultGroup[],
+  expandedGroupNames: readonly GroupName[],
+): PaletteRow[] {
+  return groups.flatMap(({ name: groupName, results, totalCount }, groupIndex): PaletteRow[] => {
+    const hiddenCount = results.length - PREVIEW_RESULT_COUNT;
+    // A single hidden result would take no more room than the row that reveals it.
+    const isCollapsed =
+      hiddenCount > 1 && groupIndex < groups.length - 1 && !expandedGroupNames.includes(groupName);
+    const rows: PaletteRow[] = [{ kind: 'groupHeader', key: `header ${groupName}`, groupName, totalCount }];
+    for (const result of isCollapsed ? results.slice(0, PREVIEW_RESULT_COUNT) : results) {
+      rows.push({ kind: 'result', key: `${groupName} ${result.item.id}`, result });
+    }
+    if (isCollapsed) rows.push({ kind: 'showMore', key: `more ${groupName}`, groupName, hiddenCount });
+    return rows;
+  });
+}
+
+export function listVisitedRows(views: readonly View[]): PaletteRow[] {
+  if (views.length === 0) return [];
+  return [
+    { kind: 'visitedHeader', key: 'header visited' },
+    ...views.map((view): PaletteRow => ({ kind: 'visitedView', key: `visited ${view.id}`, view })),
+  ];
+}
