@@ -45,7 +45,10 @@ export function useMinimapLayout(scene: Scene): MinimapLayout {
   const isAtTop = layout !== 'wide' && visiblePanels.includes('find');
 
   // A fitted view stays clear of the minimap, on the axis on which the window has room to spare.
-  const isBesideView = layout === 'landscape';
+  const freeAspectRatio = (frame.size.width - left - right - 2 * mapSize.width) / frame.size.height;
+  const isBesideView =
+    layout === 'landscape' ||
+    (layout === 'wide' && scene.bounds.width / scene.bounds.height < freeAspectRatio);
   const extent = (isBesideView ? right + mapSize.width : bottom + mapSize.height) + 2 * MINIMAP_PADDING;
   useCanvasInset('minimap', isBesideView ? 'right' : 'bottom', isAtTop ? 0 : extent);
 

@@ -21,5 +21,7 @@ export function resolveViewport(
   const item = focus && scene.itemsById.get(focus.itemId);
   const start = viewport === null || (isFitted && !item) ? fitViewport(scene.bounds, frame) : viewport;
   if (!item) return start;
-  return focus.mode === 'center' ? centerItem(item, start, frame) : keepVisible(item.bounds, start, frame);
+  if (focus.mode === 'center') return centerItem(item, start, frame);
+  // A fitted view keeps its zoom, and slides into the space that a panel leaves.
+  return keepVisible(item.bounds, isFitted ? keepVisible(scene.bounds, start, frame) : start, frame);
 }
