@@ -5,8 +5,6 @@ import type { PathPrimitive, Scene, SceneNode } from './scene';
 
 const INK = '#000000';
 const MAX_TEXT_BAR_COUNT = 3;
-/** Strokes widen with the view, so that they stay visible when it is shown at this size. */
-const REFERENCE_SIZE_PX = 800;
 
 interface NodeGroup {
   readonly sizeClass: number;
@@ -17,21 +15,19 @@ interface NodeGroup {
 
 /** Draws a view in low detail with a few paths: boxes in their colors, bars for text, and plain lines. */
 export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] => {
-  const strokeWidth = Math.max(1, Math.max(scene.bounds.width, scene.bounds.height) / REFERENCE_SIZE_PX / 2);
   const boxes = groupNodes(scene.nodes).map(({ data, fill }): PathPrimitive => ({
     kind: 'path',
     data,
     fill,
     stroke: INK,
     strokeOpacity: 0.3,
-    strokeWidth,
   }));
   const textBars = scene.nodes.flatMap(getTextBars).map(createRectPath).join('');
   const lines = scene.connections.map(({ points }) => createPolylinePath(points)).join('');
   const paths: PathPrimitive[] = [
     ...boxes,
     { kind: 'path', data: textBars, fill: INK, fillOpacity: 0.2 },
-    { kind: 'path', data: lines, stroke: INK, strokeOpacity: 0.55, strokeWidth },
+    { kind: 'path', data: lines, stroke: INK, strokeOpacity: 0.7 },
   ];
   return paths.filter(({ data }) => data !== '');
 });

@@ -14,7 +14,7 @@ function planAtCenter(scene, zoom, size = PHONE_SIZE, pixelRatio = 3) {
   return planDetail(scene, { ...getCenter(scene.bounds), zoom }, size, pixelRatio);
 }
 
-it.each([0.04, 0.1, 0.2, 0.3, 0.42, 0.5, 1, 8])(
+it.each([0.04, 0.1, 0.2, 0.3, 0.45, 0.5, 1, 8])(
   'stays within the element budget on 2,000 shapes at zoom %f',
   (zoom) => {
     const items = planAtCenter(largeScene, zoom).items ?? [];
