@@ -1,12 +1,12 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Radius, Shadows } from '@/constants/theme';
+import { DurationMs, Radius, Shadows } from '@/constants/theme';
 import { useFocusTransfer } from '@/hooks/use-focus-transfer';
 import { useTheme } from '@/store/theme-store';
 
-import { FADE_IN, FADE_OUT } from './overlay';
+import { FADE_OUT } from './overlay';
 import type { PanelProps } from './panel-props';
 
 type PanelSurfaceProps = Omit<PanelProps, 'header'> &
@@ -23,12 +23,16 @@ export function PanelSurface({
 }: PanelSurfaceProps): ReactNode {
   const { colors } = useTheme();
   const focusTarget = useFocusTransfer(hasOwnFocus);
+  // An `entering` animation can hide the view until it starts, and a hidden view cannot take the focus.
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: DurationMs.fade })), [opacity]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
   return (
     <Animated.View
-      entering={FADE_IN}
       exiting={FADE_OUT}
       onLayout={onLayout}
-      style={[styles.surface, { backgroundColor: colors.surface }, style]}
+      style={[styles.surface, { backgroundColor: colors.surface }, fadeStyle, style]}
     >
       <View
         ref={focusTarget}
