@@ -22,6 +22,11 @@ interface PanelHeaderProps {
   onClose?: () => void;
 }
 
+/** A long title gets smaller text, so that it leaves room for the content and no word is split. */
+function isLongTitle(title: string): boolean {
+  return title.length > 32 || /\S{16}/.test(title);
+}
+
 export function PanelHeader({
   title,
   subtitle,
@@ -36,7 +41,12 @@ export function PanelHeader({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+        <AppText
+          role="heading"
+          variant={isLongTitle(title) ? 'button' : 'title'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </AppText>
         {subtitle ? (
