@@ -1,12 +1,12 @@
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { DurationMs, Radius, Shadows } from '@/constants/theme';
+import { Radius, Shadows } from '@/constants/theme';
 import { useFocusTransfer } from '@/hooks/use-focus-transfer';
 import { useTheme } from '@/store/theme-store';
 
-import { FADE_OUT } from './overlay';
+import { FADE_IN, FADE_OUT } from './overlay';
 import type { PanelProps } from './panel-props';
 
 type PanelSurfaceProps = Omit<PanelProps, 'header'> &
@@ -23,16 +23,13 @@ export function PanelSurface({
 }: PanelSurfaceProps): ReactNode {
   const { colors } = useTheme();
   const focusTarget = useFocusTransfer(hasOwnFocus);
-  // An `entering` animation can hide the view until it starts, and a hidden view cannot take the focus.
-  const opacity = useSharedValue(0);
-  useEffect(() => opacity.set(withTiming(1, { duration: DurationMs.fade })), [opacity]);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
   return (
     <Animated.View
+      // An entering animation can hide the view until it starts, and a hidden field cannot take the focus.
+      entering={hasOwnFocus ? undefined : FADE_IN}
       exiting={FADE_OUT}
       onLayout={onLayout}
-      style={[styles.surface, { backgroundColor: colors.surface }, fadeStyle, style]}
+      style={[styles.surface, { backgroundColor: colors.surface }, style]}
     >
       <View
         ref={focusTarget}
