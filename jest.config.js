@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@exodus/bytes',
+  'image-dimensions',
   'linebreak',
   'unicode-trie',
   'make-plural',
