@@ -9,7 +9,7 @@ export function getTypeName(item: Concept | View, t: Translate): string {
     case 'element':
       return item.unknownTypeName ?? t(`archimate.elementTypes.${item.type}`);
     case 'relationship':
-      return t(`archimate.relationshipTypes.${item.type}`);
+      return item.unknownTypeName ?? t(`archimate.relationshipTypes.${item.type}`);
     case 'view':
       return t(`archimate.viewTypes.${item.type}`);
   }
