@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
@@ -18,6 +18,8 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   getInitialPosition?: () => ScrollPosition | undefined;
   /** Requires `keyExtractor`. */
   onPositionChange?: (position: ScrollPosition) => void;
+  /** Called once, when the first rows are measured and the initial position is applied. */
+  onReady?: () => void;
 }
 
 /** Returns the scroll position of `list` relative to the row at `index`. */
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
   ref,
   getInitialPosition,
   onPositionChange,
+  onReady,
   onLoad,
   onScroll,
   ...listProps
@@ -41,6 +44,18 @@ export function VirtualList<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   const [initialScroll] = useState(() => findScrollTarget(listProps, getInitialPosition?.()));
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const finishLoading = useEffectEvent(async () => {
+    if (initialScroll) await listRef.current?.scrollToIndex(initialScroll);
+    onReady?.();
+  });
+  // `initialScrollIndex` has no offset, and FlashList reapplies it in a timeout after each render that has it.
+  useEffect(() => {
+    if (!isLoaded) return;
+    const timeoutId = setTimeout(() => finishLoading(), 0);
+    return () => clearTimeout(timeoutId);
+  }, [isLoaded]);
 
   return (
     <View style={styles.container}>
@@ -50,10 +65,9 @@ export function VirtualList<Item>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        initialScrollIndex={initialScroll?.index}
-        onLoad={async (info) => {
-          // `initialScrollIndex` aligns the row with the top edge, and has no offset parameter.
-          if (initialScroll) await listRef.current?.scrollToIndex(initialScroll);
+        initialScrollIndex={isLoaded ? undefined : initialScroll?.index}
+        onLoad={(info) => {
+          setIsLoaded(true);
           onLoad?.(info);
         }}
         onScroll={(event) => {
