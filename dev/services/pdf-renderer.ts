@@ -5,7 +5,8 @@ import { svg2pdf } from 'svg2pdf.js';
 import { getPaperSize, type ReadFont } from '@/lib/export/print-html';
 import type { PdfRenderer } from '@/services/export';
 
-/** jsPDF has no fallback font, so it omits characters that the diagram font lacks, such as Japanese ones. */
+import { rasterizeFallbackText } from './fallback-text';
+
 export function createPdfRenderer(readFont: ReadFont): PdfRenderer {
   return {
     async renderPdf(pages) {
@@ -25,7 +26,9 @@ export function createPdfRenderer(readFont: ReadFont): PdfRenderer {
       }
       for (const [index, { svg, size }] of pages.entries()) {
         if (index > 0) pdf.addPage();
-        await svg2pdf(new DOMParser().parseFromString(svg, 'text/html').body.children[0], pdf, size);
+        const element = new DOMParser().parseFromString(svg, 'text/html').body.children[0];
+        rasterizeFallbackText(element);
+        await svg2pdf(element, pdf, size);
         // Lets the page handle Cancel, as a phone does while its web view renders.
         await new Promise((resolve) => setTimeout(resolve));
       }

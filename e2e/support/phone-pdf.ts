@@ -13,7 +13,8 @@ function readFont({ isBold, isItalic }) {
 }
 
 /** Runs `job` as a phone does, with Chromium's PDF printer in place of expo-print. */
-export async function createPhonePdf(page, job) {
+export async function createPhonePdf(context, job) {
+  const page = await context.newPage();
   const sheetCounts = [];
   const bytes = await createPdf({
     title: job.title,
@@ -36,5 +37,6 @@ export async function createPhonePdf(page, job) {
 /** Returns the selectable text of each page, with single spaces between words. */
 export async function readPageTexts(bytes) {
   const { text } = await extractText(await getDocumentProxy(Uint8Array.from(bytes)));
-  return text.map((pageText) => pageText.replace(/\s+/g, ' '));
+  // A CJK font has one glyph for an ideograph and its Kangxi radical, and PDF.js can report either.
+  return text.map((pageText) => pageText.normalize('NFKC').replace(/\s+/g, ' '));
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { SceneItems } from '@/components/diagram/scene-items';
@@ -8,8 +8,8 @@ import type { CaptureRequest } from '@/hooks/use-export';
 import { listImageUris } from '@/lib/export/scene-content';
 import { getViewBox } from '@/lib/export/svg-elements';
 
-/** The time after the last image event in which an image that is already decoded would have been drawn. */
-const IMAGE_SETTLE_MS = 750;
+/** How long to wait for a missing image event after decoding. On iOS only a damaged image sends none. */
+const IMAGE_SETTLE_MS = Platform.OS === 'ios' ? 5000 : 750;
 
 /** Calls `callback` after the frame that mounts the current tree has been drawn. Returns a function that cancels. */
 function scheduleAfterDraw(callback: () => void): () => void {

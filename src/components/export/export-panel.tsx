@@ -62,6 +62,15 @@ function ExportFlow({ source }: { source: ExportSource }): ReactNode {
         <ExportProgress job={attempt.job} completedPageCount={status.completedPageCount} onCancel={cancel} />
       );
     }
+    if (attempt && status?.phase === 'delivering') {
+      return (
+        <ExportProgress
+          job={attempt.job}
+          completedPageCount={attempt.job.viewNames.length}
+          onCancel={close}
+        />
+      );
+    }
     const keptPath = status?.phase === 'sharingUnavailable' ? status.path : undefined;
     const cancellationKey =
       attempt?.job.kind === 'print' ? 'exporting.printCancelled' : 'exporting.exportCancelled';
@@ -79,7 +88,6 @@ function ExportFlow({ source }: { source: ExportSource }): ReactNode {
             source={source}
             choice={choice}
             notice={status?.phase === 'cancelled' ? t(cancellationKey) : undefined}
-            isBusy={isBusy}
             onChange={changeChoice}
             onSubmit={() => startExport(choice)}
           />

@@ -13,7 +13,7 @@ export const exporting = {
   scale: 'Scale',
   scaleFactor: '%{scale}×',
   scaleReduced:
-    'This view is too large for %{scale}×, so the scale is reduced to %{percent}. A PDF keeps every detail.',
+    'This view is too large for %{scale}×, so it is exported at %{percent} of its size. A PDF keeps every detail.',
   exportAction: 'Export',
   printAction: 'Print',
   progressTitles: {

@@ -1,0 +1,55 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image as SvgImage } from 'react-native-svg';
+
+import { buildScene } from '@/lib/diagram/build-scene';
+import { createPng } from '@/test/fixtures/archive-file';
+import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { PHONE_SIZE, setWindowSize } from '@/test/render-app';
+
+import { CaptureStage } from '../capture-stage';
+
+const HIDDEN = { includeHiddenElements: true };
+
+function renderStage(nodes) {
+  const view = createView({ nodes });
+  const images = { logo: { bytes: createPng(2, 2), mimeType: 'image/png', width: 2, height: 2 } };
+  const scene = buildScene(createModel({ views: [view], images }), view);
+  const onReady = jest.fn();
+  setWindowSize(PHONE_SIZE);
+  render(<CaptureStage job={{ scene, size: { width: 481, height: 285 } }} onReady={onReady} />);
+  return onReady;
+}
+
+function advanceTime(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('lays out one device pixel per pixel of the PNG, on white', () => {
+  renderStage([createNode()]);
+  expect(screen.getByTestId('capture-stage', HIDDEN)).toHaveStyle({
+    width: 240.5,
+    height: 142.5,
+    backgroundColor: '#FFFFFF',
+  });
+});
+
+test('is ready only after every image has loaded', () => {
+  const onReady = renderStage(['a', 'b'].map((id) => createNode({ id, kind: 'image', imagePath: 'logo' })));
+  const [firstImage, secondImage] = screen.UNSAFE_getAllByType(SvgImage);
+  act(() => firstImage.props.onLoad());
+  advanceTime(60_000);
+  expect(onReady).not.toHaveBeenCalled();
+  act(() => secondImage.props.onLoad());
+  advanceTime(100);
+  expect(onReady).toHaveBeenCalledTimes(1);
+});
+
+test('is ready after decoding has ended for an image that sends no load event', () => {
+  const onReady = renderStage([createNode({ kind: 'image', imagePath: 'logo' })]);
+  fireEvent(screen.getByTestId('image-probe', HIDDEN), 'loadEnd');
+  advanceTime(5000);
+  expect(onReady).toHaveBeenCalledTimes(1);
+});
