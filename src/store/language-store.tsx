@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useSyncExternalStore } from 'react';
 
-import { findSupportedLanguage, type LanguageSetting } from '@/lib/language';
+import { findSupportedLanguage, type Language, type LanguageSetting } from '@/lib/language';
 import { createTranslator, type Translator } from '@/locales/translator';
 
 import { createRequiredContext } from './create-required-context';
@@ -15,12 +15,18 @@ export function useLanguageSetting(): LanguageSetting {
   return useSyncExternalStore(appLocale.subscribe, appLocale.getLanguageSetting);
 }
 
+/** The language that the setting `system` stands for. */
+export function useDeviceLanguage(): Language {
+  const { appLocale } = useServices();
+  return useSyncExternalStore(appLocale.subscribe, () =>
+    findSupportedLanguage(appLocale.getDeviceLanguageTags()),
+  );
+}
+
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
   const { appLocale } = useServices();
   const setting = useLanguageSetting();
-  const deviceLanguage = useSyncExternalStore(appLocale.subscribe, () =>
-    findSupportedLanguage(appLocale.getDeviceLanguageTags()),
-  );
+  const deviceLanguage = useDeviceLanguage();
   const language = setting === 'system' ? deviceLanguage : setting;
   // A device tag in the same language adds the region's date and number formats.
   const locale = useSyncExternalStore(appLocale.subscribe, () =>
