@@ -4,14 +4,11 @@ import Svg from 'react-native-svg';
 
 import { Primitives } from '@/components/diagram/scene-items';
 import { Icon } from '@/components/ui/icon';
-import { Spacing } from '@/constants/theme';
 import { getViewBox } from '@/lib/export/svg-elements';
 import type { ModelFile } from '@/lib/library/model-file';
-import type { Thumbnail } from '@/lib/library/thumbnail';
+import { getThumbnailCrop, type Thumbnail } from '@/lib/library/thumbnail';
 import { useModelLibrary } from '@/store/recent-models-store';
 import { useTheme } from '@/store/theme-store';
-
-const PADDING = Spacing.xs;
 
 export function CardThumbnail({
   file,
@@ -33,9 +30,9 @@ export function CardThumbnail({
       {!hasPlaceholder && thumbnail && (
         <Svg
           testID="thumbnail"
-          width={width - 2 * PADDING}
-          height={height - 2 * PADDING}
-          viewBox={getViewBox(thumbnail.bounds)}
+          width={width}
+          height={height}
+          viewBox={getViewBox(getThumbnailCrop(thumbnail.bounds, width / height))}
         >
           <Primitives primitives={thumbnail.primitives} />
         </Svg>

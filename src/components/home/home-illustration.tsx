@@ -21,7 +21,7 @@ const BACK_TYPES: readonly ElementType[] = [
 ];
 // prettier-ignore
 const FRONT_TYPES: readonly ElementType[] = [
-  'BusinessService', 'BusinessService', 'Goal',
+  'BusinessService', 'BusinessService', 'Capability',
   'BusinessProcess', 'BusinessProcess', 'BusinessProcess',
   'ApplicationService', 'ApplicationComponent', 'ApplicationService',
 ];

@@ -21,7 +21,7 @@ export const ILLUSTRATION_BOUNDS: Rect = {
 /** Bars stand in for the label, so the drawing needs no translation. */
 function drawNode(type: ElementType, { x, y }: Point, labelWidth: number): PathPrimitive[] {
   const { primitives, fillColor, lineColor } = getTypeIcon(type);
-  const cornerRadius = /Process|Service|Function/.test(type) ? 12 : 2;
+  const cornerRadius = /Process|Service|Capability/.test(type) ? 12 : 2;
   const iconX = x + NODE_SIZE.width - TYPE_ICON_SIZE - 3;
   const labelBars = [labelWidth, labelWidth * 0.6].map((width, index) =>
     createRoundedRectPath({ x: x + 12, y: y + 17 + 13 * index, width, height: 6 }, 3),

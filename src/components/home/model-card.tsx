@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { Radius, Sizes, Spacing } from '@/constants/theme';
 import type { ModelFile, NameQualifier } from '@/lib/library/model-file';
 import { formatRecentDate } from '@/locales/formatting';
-import type { Translator } from '@/locales/translator';
+import type { Translate } from '@/locales/translator';
 import { useTranslator } from '@/store/language-store';
 import { useTheme } from '@/store/theme-store';
 
@@ -30,17 +30,17 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
   const translator = useTranslator();
   const { t } = translator;
   const name = file.displayName || t('common.untitledModel');
-  const qualifierLines = qualifier
-    ? [qualifier.kind === 'version' ? t('home.version', qualifier) : file.fileName]
-    : [];
-  const detailLines = listDetailLines(file, now, translator);
+  const qualifierText =
+    qualifier && (qualifier.kind === 'version' ? t('home.version', qualifier) : file.fileName);
+  const summary = formatSummary(file, t);
+  const date = file.format === null ? '' : formatRecentDate(translator, new Date(file.lastOpenedAt), now);
   const thumbnailWidth = width - 2 * BORDER_WIDTH;
   const thumbnailHeight = Math.round(thumbnailWidth / THUMBNAIL_ASPECT_RATIO);
 
   return (
     <View style={[styles.container, { width }]}>
       <Touchable
-        aria-label={[name, ...qualifierLines, ...detailLines].join(', ')}
+        aria-label={[name, qualifierText, summary, date].filter(Boolean).join(', ')}
         feedback="fade"
         onPress={onOpen}
         onLongPress={onShowMenu}
@@ -48,27 +48,30 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
       >
         <CardThumbnail file={file} width={thumbnailWidth} height={thumbnailHeight} />
         <View style={[styles.texts, { borderColor: colors.border }]}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          <AppText variant="heading" numberOfLines={2}>
             {name}
           </AppText>
-          {qualifierLines.map((line) => (
-            <AppText key={line} variant="caption" numberOfLines={2}>
-              {line}
+          {qualifierText ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {qualifierText}
             </AppText>
-          ))}
-          {detailLines.map((line) => (
-            <AppText key={line} variant="caption" color="textMuted">
-              {line}
+          ) : null}
+          <View style={styles.details}>
+            <AppText variant="caption" color="textMuted">
+              {summary}
             </AppText>
-          ))}
+            <AppText variant="caption" color="textMuted" style={styles.date}>
+              {date}
+            </AppText>
+          </View>
         </View>
       </Touchable>
-      <View style={[styles.menuButton, { top: thumbnailHeight }]}>
+      <View style={styles.menuButton}>
         <IconButton
           icon="more-vertical"
           size={18}
           color="textMuted"
-          label={t('home.cardMenu', { name: [name, ...qualifierLines].join(', ') })}
+          label={t('home.cardMenu', { name: [name, qualifierText].filter(Boolean).join(', ') })}
           onPress={onShowMenu}
         />
       </View>
@@ -76,24 +79,17 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
   );
 }
 
-function listDetailLines(
-  { format, viewCount, lastOpenedAt }: ModelFile,
-  now: Date,
-  translator: Translator,
-): string[] {
-  const { t } = translator;
-  if (format === null) return [t('home.detailsLost')];
+function formatSummary({ format, viewCount }: ModelFile, t: Translate): string {
+  if (format === null) return t('home.detailsLost');
   const views = viewCount === 0 ? t('home.noViews') : t('home.viewCount', { count: viewCount });
-  return [
-    t('home.formatAndViews', { format: t(`home.formats.${format}`), views }),
-    formatRecentDate(translator, new Date(lastOpenedAt), now),
-  ];
+  return t('home.formatAndViews', { format: t(`home.formats.${format}`), views });
 }
 
 const styles = StyleSheet.create({
   container: { marginBottom: Spacing.md },
   card: { flexGrow: 1, overflow: 'hidden', borderWidth: BORDER_WIDTH, borderRadius: Radius.lg },
-  texts: { paddingHorizontal: Spacing.md, paddingVertical: 10, borderTopWidth: BORDER_WIDTH },
-  name: { marginRight: Sizes.icon, marginBottom: Spacing.xxs },
-  menuButton: { position: 'absolute', right: 0 },
+  texts: { flexGrow: 1, paddingHorizontal: Spacing.md, paddingVertical: 10, borderTopWidth: BORDER_WIDTH },
+  details: { marginTop: 'auto', paddingTop: Spacing.xxs },
+  date: { minHeight: Sizes.icon, marginRight: Sizes.icon },
+  menuButton: { position: 'absolute', right: 0, bottom: 0 },
 });

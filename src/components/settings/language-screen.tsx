@@ -6,8 +6,8 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Spacing } from '@/constants/theme';
-import { findSupportedLanguage, LANGUAGES, type LanguageSetting } from '@/lib/language';
-import { useLanguageSetting, useTranslator } from '@/store/language-store';
+import { LANGUAGES, type LanguageSetting } from '@/lib/language';
+import { useDeviceLanguage, useLanguageSetting, useTranslator } from '@/store/language-store';
 import { useServices } from '@/store/services-store';
 
 import { LANGUAGE_NAMES } from './language-names';
@@ -21,7 +21,7 @@ export function LanguageScreen(): ReactNode {
   const { appLocale } = useServices();
   const currentSetting = useLanguageSetting();
   const [hasChangeFailed, setHasChangeFailed] = useState(false);
-  const deviceLanguage = findSupportedLanguage(appLocale.getDeviceLanguageTags());
+  const deviceLanguage = useDeviceLanguage();
 
   function changeLanguage(setting: LanguageSetting): void {
     setHasChangeFailed(false);

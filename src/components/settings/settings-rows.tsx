@@ -7,10 +7,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { DurationMs, Sizes, Spacing } from '@/constants/theme';
+import { DurationMs, Shadows, Sizes, Spacing } from '@/constants/theme';
 import { useTheme } from '@/store/theme-store';
 
-const TRACK = { width: 50, height: 30, inset: 4 };
+const TRACK = { width: 50, height: 30, inset: 3 };
 const THUMB_SIZE = TRACK.height - 2 * TRACK.inset;
 
 interface RowProps {
@@ -55,7 +55,8 @@ interface SwitchRowProps extends RowProps {
 
 /** The whole row is the switch. */
 export function SwitchRow({ icon, title, hasDivider, isOn, onChange }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const offThumbColor = isDark ? colors.textMuted : colors.surface;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? TRACK.width - TRACK.height : 0, { duration: DurationMs.fade }) },
@@ -71,7 +72,7 @@ export function SwitchRow({ icon, title, hasDivider, isOn, onChange }: SwitchRow
       trailing={
         <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.border }]}>
           <Animated.View
-            style={[styles.thumb, { backgroundColor: isOn ? colors.onAccent : colors.textMuted }, thumbStyle]}
+            style={[styles.thumb, { backgroundColor: isOn ? colors.onAccent : offThumbColor }, thumbStyle]}
           />
         </View>
       }
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
   row: { minHeight: Sizes.toolbar + Spacing.xs },
   value: { maxWidth: '40%', textAlign: 'right' },
   track: { width: TRACK.width, height: TRACK.height, padding: TRACK.inset, borderRadius: TRACK.height / 2 },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2, boxShadow: Shadows.control },
 });

@@ -12,7 +12,13 @@ const MODEL_FILE_EXTENSION = /(.)\.(archimate|xml|zip)$/i;
 const TextSchema = v.fallback(v.string(), '');
 const OptionalTextSchema = v.fallback(v.nullable(v.string()), null);
 const CountSchema = v.fallback(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0);
-const TimestampSchema = v.fallback(v.pipe(v.string(), v.isoTimestamp()), EPOCH);
+const TimestampSchema = v.fallback(
+  v.pipe(
+    v.string(),
+    v.check((text) => !Number.isNaN(Date.parse(text))),
+  ),
+  EPOCH,
+);
 
 // Each field falls back alone, so the copy behind a corrupt record can still be opened and removed.
 const RecordSchema = v.object({

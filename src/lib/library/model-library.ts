@@ -157,8 +157,13 @@ export class ModelLibrary {
 
   private async updateThumbnail({ file, model, isFromCache }: OpenedModel): Promise<void> {
     const view = findFirstView(model);
-    if (!view?.nodes.length || (isFromCache && (await this.readThumbnail(file.id)))) return;
-    await this.storage.writeThumbnail(file.id, JSON.stringify(createThumbnail(getScene(model, view))));
+    if (!view?.nodes.length) return;
+    // A valid cache implies that the app version and the language are those of the stored thumbnail.
+    await this.storage.updateThumbnail(file.id, (storedText) =>
+      isFromCache && parseThumbnail(storedText)
+        ? null
+        : JSON.stringify(createThumbnail(getScene(model, view))),
+    );
   }
 
   private async readCache(file: ModelFile, language: Language): Promise<Model | null> {

@@ -109,8 +109,13 @@ export class ModelStorage {
     return this.stores.documentStore.readText(getThumbnailPath(id));
   }
 
-  writeThumbnail(id: string, text: string): Promise<void> {
-    return this.enqueueIfStored(id, () => this.stores.documentStore.write(getThumbnailPath(id), text));
+  /** Stores the result of `createText`, unless that is `null`. */
+  updateThumbnail(id: string, createText: (storedText: string | null) => string | null): Promise<void> {
+    return this.enqueueIfStored(id, async () => {
+      const { documentStore } = this.stores;
+      const text = createText(await documentStore.readText(getThumbnailPath(id)).catch(() => null));
+      if (text !== null) await documentStore.write(getThumbnailPath(id), text);
+    });
   }
 
   private async listIds(): Promise<string[]> {

@@ -3,12 +3,14 @@ import * as v from 'valibot';
 import { buildOverview } from '../diagram/overview';
 import type { Primitive, Scene } from '../diagram/scene';
 import { countPrimitiveElements } from '../export/svg-elements';
-import { intersectsRect, type Rect } from '../geometry';
+import { expandRect, intersectsRect, type Rect } from '../geometry';
 
 const MAX_DETAILED_NODE_COUNT = 150;
 /** Each SVG element is a native view, and Home shows many thumbnails at once. */
 export const MAX_THUMBNAIL_ELEMENT_COUNT = 250;
 const MAX_IMAGE_URI_LENGTH = 200_000;
+const MARGIN_RATIO = 0.02;
+const MIN_VISIBLE_HEIGHT_RATIO = 0.5;
 
 /** A drawing of one view, which Home shows without reading the model. */
 export interface Thumbnail {
@@ -42,6 +44,13 @@ export function createThumbnail(scene: Scene): Thumbnail {
     }
   }
   return { bounds: scene.bounds, primitives: buildOverview(scene) };
+}
+
+/** Returns the part of `bounds` to show in a box of `aspectRatio`. A tall view is cropped to its top. */
+export function getThumbnailCrop(bounds: Rect, aspectRatio: number): Rect {
+  const rect = expandRect(bounds, bounds.width * MARGIN_RATIO);
+  const visibleHeight = Math.max(rect.width / aspectRatio, rect.height * MIN_VISIBLE_HEIGHT_RATIO);
+  return { ...rect, height: Math.min(rect.height, visibleHeight) };
 }
 
 /** Returns layers in paint order. The order within a layer is free, because its nodes do not overlap. */

@@ -7,7 +7,7 @@ export const home = {
   loadFailed: 'Some recent models could not be loaded.',
   formats: { archimate: 'Archi', archive: 'Archive', exchange: 'Exchange' },
   formatAndViews: '%{format} · %{views}',
-  viewCount: { one: '%{count} view', other: '%{count} views' },
+  viewCount: { one: '%{count}\u00a0view', other: '%{count}\u00a0views' },
   noViews: 'No views',
   detailsLost: 'Open it to restore its details',
   version: 'Version %{number} of %{total}',

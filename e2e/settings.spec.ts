@@ -1,0 +1,25 @@
+import { getButton } from './support/actions';
+import { expect, test } from './support/test';
+
+test('the theme and the canvas defaults apply at once and survive a restart @wide', async ({ page }) => {
+  await getButton(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('switch', { name: 'Show grid' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(236, 236, 238)');
+
+  await page.goto('/');
+  await getButton(page, 'Settings').click();
+
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Show grid' })).toBeChecked();
+});
+
+test('the language survives a restart', async ({ page }) => {
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Language, System').click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+});
