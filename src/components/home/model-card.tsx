@@ -52,7 +52,7 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
             {name}
           </AppText>
           {qualifierText ? (
-            <AppText variant="caption" numberOfLines={2}>
+            <AppText variant="caption" numberOfLines={4}>
               {qualifierText}
             </AppText>
           ) : null}

@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/dialog';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Radius, Spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/store/theme-store';
 
 interface MessageDialogProps {
@@ -28,11 +29,12 @@ export function MessageDialog({
   children,
 }: MessageDialogProps): ReactNode {
   const { colors } = useTheme();
+  const hasRoomForIcon = useLayout() !== 'landscape';
   return (
     <Dialog size="small" label={title} onClose={onClose}>
       <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
         <View style={styles.summary}>
-          <IconTile name={icon} size={48} color="accent" background="accentContainer" />
+          {hasRoomForIcon && <IconTile name={icon} size={48} color="accent" background="accentContainer" />}
           <AppText role="heading" variant="title" style={styles.centered}>
             {title}
           </AppText>
