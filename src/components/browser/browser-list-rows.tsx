@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { HighlightedText } from '@/components/ui/highlighted-text';
@@ -18,12 +18,13 @@ import { useWorkspace } from '@/store/workspace-store';
 
 /** Names that differ only at the end must stay distinguishable. */
 const MAX_NAME_LINES = 8;
-const MAX_INDENT = 56;
-const INDENT_DECAY = 0.65;
+const MAX_INDENT = 40;
+const INDENT_DECAY = 0.6;
+const CHEVRON_WIDTH = Sizes.smallIcon + Spacing.sm;
 
 /** Each level adds less indentation than the one before, so that a deep folder leaves room for names. */
-function getIndentStyle(depth: number): ViewStyle {
-  return { paddingLeft: Spacing.sm + Math.round(MAX_INDENT * (1 - INDENT_DECAY ** depth)) };
+function getIndent(depth: number): number {
+  return Spacing.sm + Math.round(MAX_INDENT * (1 - INDENT_DECAY ** depth));
 }
 
 interface GroupRowProps {
@@ -66,7 +67,7 @@ export function GroupRow({
         </AppText>
       }
       onPress={onPress}
-      style={[styles.groupRow, getIndentStyle(depth)]}
+      style={[styles.groupRow, { paddingLeft: getIndent(depth) }]}
     />
   );
 }
@@ -93,7 +94,7 @@ export function EntryRow({ row: { entry, depth }, query, isCurrent, onPress }: E
       trailing={isCurrent && <Icon name="check" size={18} color="accent" />}
       isCurrent={isCurrent}
       onPress={onPress}
-      style={getIndentStyle(depth)}
+      style={depth > 0 && { paddingLeft: getIndent(depth - 1) + CHEVRON_WIDTH }}
     />
   );
 }

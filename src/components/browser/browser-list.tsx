@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { getScrollPosition, VirtualList } from '@/components/ui/virtual-list';
-import { type BrowserRow, filterTree, flattenTree } from '@/lib/browser/browser-rows';
+import { type BrowserRow, type Expansion, filterTree, flattenTree } from '@/lib/browser/browser-rows';
 import { type BrowserTab, getBrowserTree } from '@/lib/browser/browser-tree';
 import type { Element, View } from '@/lib/model/model';
 import { getOccurrenceIds } from '@/lib/properties/occurrences';
@@ -19,13 +19,18 @@ import type { BrowserState } from './use-browser-state';
 /** Reads the saved scroll position of the tab on mount, so it needs a `key` per tab. */
 export function BrowserList({ state }: { state: BrowserState }): ReactNode {
   const { tab, tabState } = state;
-  const translator = useTranslator();
-  const { model } = useWorkspace();
   const query = useDeferredValue(tabState.query).trim();
   const isFiltered = query !== '';
-  const tree = filterTree(getBrowserTree(model, tab, translator), query);
-  const rows = flattenTree(tree, tabState.getExpansion(isFiltered), isFiltered);
+  const rows = useBrowserRows(tab, query, tabState.getExpansion(isFiltered));
   return <RowList key={String(isFiltered)} state={state} rows={rows} query={query} />;
+}
+
+/** As a hook of its own it is memoized on these arguments alone, so the render of a keystroke does not filter. */
+function useBrowserRows(tab: BrowserTab, query: string, expansion: Expansion): BrowserRow[] {
+  const translator = useTranslator();
+  const { model } = useWorkspace();
+  const tree = filterTree(getBrowserTree(model, tab, translator), query);
+  return flattenTree(tree, expansion, query !== '');
 }
 
 interface RowListProps {
@@ -39,7 +44,7 @@ function RowList({ state: { tab, tabState, consumeViewChange }, rows, query }: R
   const { model, view, subjects, openPanels } = useWorkspace();
   const { deselectItem, openView, revealItem, showProperties } = useWorkspaceActions();
   const list = useRef<FlashListRef<BrowserRow>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [isReady, setIsReady] = useState(false);
   const subject = openPanels.includes('properties') ? subjects.at(-1) : undefined;
   const currentElementId = subject?.kind === 'concept' ? subject.id : undefined;
 
@@ -48,8 +53,8 @@ function RowList({ state: { tab, tabState, consumeViewChange }, rows, query }: R
     if (list.current && index >= 0 && consumeViewChange()) scrollIntoView(list.current, index);
   });
   useEffect(() => {
-    if (isLoaded) revealCurrentView();
-  }, [isLoaded, view]);
+    if (isReady) revealCurrentView();
+  }, [isReady, view]);
 
   const loadedQuery = useRef(query);
   useEffect(() => {
@@ -75,7 +80,7 @@ function RowList({ state: { tab, tabState, consumeViewChange }, rows, query }: R
       getItemType={(row) => (row.kind === 'group' ? row.group.kind : row.kind)}
       getInitialPosition={() => tabState.getScrollPosition(query)}
       onPositionChange={(position) => tabState.saveScrollPosition(query, position)}
-      onLoad={() => setIsLoaded(true)}
+      onReady={() => setIsReady(true)}
       onScrollBeginDrag={Keyboard.dismiss}
       ListEmptyComponent={<EmptyList tab={tab} query={query} />}
       renderItem={({ item: row }) =>

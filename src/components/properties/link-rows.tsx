@@ -20,6 +20,9 @@ import {
   joinDetails,
 } from './descriptions';
 
+/** Folder paths often differ only at the end. */
+const MAX_SUBTITLE_LINES = 5;
+
 interface LinkRowProps {
   title: string;
   subtitle?: string;
@@ -35,6 +38,7 @@ function LinkRow({ title, subtitle, leading, isChecked = false, onPress }: LinkR
       aria-selected={isChecked}
       title={title}
       subtitle={subtitle}
+      maxSubtitleLines={MAX_SUBTITLE_LINES}
       leading={leading}
       trailing={
         isChecked ? (
@@ -56,19 +60,19 @@ interface RelationshipRowProps {
 export function RelationshipRow({ row, onOpenConcept }: RelationshipRowProps): ReactNode {
   const { t } = useTranslator();
   const { model } = useWorkspace();
-  const { relationship, direction, otherEnd, isOmitted } = row;
+  const { relationship, direction, otherEnd } = row;
   const title = getConceptName(model, otherEnd, t);
   const details = joinDetails(
     getRelationshipPhrase(relationship, direction, t),
     relationship.influenceStrength,
     relationship.name.trim(),
-    isOmitted && t('properties.notDrawn'),
   );
   return (
     <ListRow
       aria-label={`${title}, ${details}`}
       title={title}
       subtitle={`${DIRECTION_ARROWS[direction]} ${details}`}
+      maxSubtitleLines={MAX_SUBTITLE_LINES}
       leading={<TypeTile item={otherEnd} />}
       accessory={
         <IconButton

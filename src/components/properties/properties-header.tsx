@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -41,7 +42,9 @@ export function PropertiesHeader({ subject, onBack, onClose }: PropertiesHeaderP
       subtitleIcon={onBack && <SubjectTile subject={subject} size={SUBTITLE_TILE_SIZE} />}
       leading={
         onBack ? (
-          <IconButton icon="arrow-left" label={t('properties.back')} onPress={onBack} />
+          <View style={styles.back}>
+            <IconButton icon="arrow-left" label={t('properties.back')} onPress={onBack} />
+          </View>
         ) : (
           <SubjectTile subject={subject} size={Sizes.touchTarget} />
         )
@@ -92,3 +95,8 @@ function useChangeAnnouncement(message: string): void {
     previousMessage.current = message;
   }, [screenReader, message]);
 }
+
+const styles = StyleSheet.create({
+  // The button keeps its position under titles of any height, for repeated taps.
+  back: { alignSelf: 'flex-start' },
+});

@@ -48,7 +48,10 @@ export function WarningsPanel(): ReactNode {
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) =>
           row.kind === 'header' ? (
-            <SectionHeader title={t(`warnings.sections.${row.section}`)} detail={formatNumber(row.count)} />
+            <SectionHeader
+              title={t(`warnings.sections.${row.section}`)}
+              detail={row.section === 'largeModel' ? undefined : formatNumber(row.count)}
+            />
           ) : (
             <WarningListRow warning={row} />
           )
@@ -87,7 +90,7 @@ function describeWarning(
   switch (warning.kind) {
     case 'brokenReference': {
       const view = warning.viewId === null ? undefined : model.views.get(warning.viewId);
-      const cause = t('warnings.missingId', { id: warning.itemId, missingId: warning.missingId });
+      const cause = t('warnings.missingId', { missingId: warning.missingId });
       const viewPath = view && [...getFolderPath(model, view.folderId), getDisplayName(view, t)].join(' / ');
       const subtitle = viewPath ? `${t('warnings.onView', { view: viewPath })}\n${cause}` : cause;
       return { title: t(`warnings.skipped.${warning.itemKind}`), subtitle, view };

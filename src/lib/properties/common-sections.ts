@@ -7,7 +7,7 @@ const LIST_PREVIEW_COUNT = 10;
 /** A list is collapsed only if that hides more rows than this. */
 const MAX_ROWS_BEYOND_PREVIEW = 2;
 /** The panel's header can truncate a longer name. */
-const MAX_HEADER_NAME_LENGTH = 48;
+const MAX_HEADER_NAME_LENGTH = 54;
 
 /** Repeats a name that is too long for the header. */
 export function createNameSection(name: string): Section {

@@ -11,9 +11,16 @@ import {
   createTextSection,
 } from './common-sections';
 import { getOccurrenceIds } from './occurrences';
-import type { RowContent, RowOfKind, Section } from './rows';
+import type { RowContent, RowOfKind, Section, SectionName } from './rows';
 
 type RelationshipRow = RowOfKind<'relationship'>;
+
+/** The rows of the first two reveal their other end, which is on the current view. */
+const RELATIONSHIP_SECTIONS: readonly SectionName[] = [
+  'relationshipsOnView',
+  'relationshipsNotDrawn',
+  'relationshipsElsewhere',
+];
 
 export function buildConceptSections(
   model: Model,
@@ -43,48 +50,43 @@ function buildEndSections(model: Model, relationship: Relationship): Section[] {
     return concept ? [{ kind: 'end', role, relationship, concept }] : [];
   });
   return [
-    { name: 'details', rows: details },
     { name: 'ends', rows: ends },
+    { name: 'details', rows: details },
   ];
 }
 
-/** A relationship counts as on the view if its other end is, because its row then reveals that end. */
 function buildRelationshipSections(
   model: Model,
   concept: Concept,
   currentView: View | null,
   language: Language,
 ): Section[] {
-  const isOnView = (conceptId: string): boolean =>
-    currentView !== null && getOccurrenceIds(model, currentView, conceptId).length > 0;
   const rows = getRelationshipsOf(model, concept.id)
     .flatMap((relationship): RelationshipRow[] => {
       const direction = relationship.sourceId === concept.id ? 'outgoing' : 'incoming';
       const otherEnd = getConcept(model, relationship[direction === 'outgoing' ? 'targetId' : 'sourceId']);
-      if (!otherEnd) return [];
-      const isOmitted = isOnView(concept.id) && isOnView(otherEnd.id) && !isOnView(relationship.id);
-      return [{ kind: 'relationship', relationship, direction, otherEnd, isOmitted }];
+      return otherEnd ? [{ kind: 'relationship', relationship, direction, otherEnd }] : [];
     })
     .sort(createRowComparator(language));
-
   if (!currentView) return [createListSection('relationships', rows)];
-  return [
+
+  const isOnView = ({ id }: Concept): boolean => getOccurrenceIds(model, currentView, id).length > 0;
+  const getSectionName = ({ relationship, otherEnd }: RelationshipRow): SectionName => {
+    if (!isOnView(otherEnd)) return 'relationshipsElsewhere';
+    return isOnView(relationship) ? 'relationshipsOnView' : 'relationshipsNotDrawn';
+  };
+  return RELATIONSHIP_SECTIONS.map((name) =>
     createListSection(
-      'relationshipsOnView',
-      rows.filter((row) => isOnView(row.otherEnd.id)),
+      name,
+      rows.filter((row) => getSectionName(row) === name),
     ),
-    createListSection(
-      'relationshipsElsewhere',
-      rows.filter((row) => !isOnView(row.otherEnd.id)),
-    ),
-  ];
+  );
 }
 
-/** Orders drawn before omitted, outgoing before incoming, then by type and by the other end's name. */
+/** Orders outgoing before incoming, then by type and by the other end's name. */
 function createRowComparator(language: Language): (a: RelationshipRow, b: RelationshipRow) => number {
   const compareNames = getNameComparator(language);
   return (a, b) =>
-    Number(a.isOmitted) - Number(b.isOmitted) ||
     Number(a.direction === 'incoming') - Number(b.direction === 'incoming') ||
     RELATIONSHIP_TYPES.indexOf(a.relationship.type) - RELATIONSHIP_TYPES.indexOf(b.relationship.type) ||
     compareNames(a.otherEnd, b.otherEnd);

@@ -10,6 +10,7 @@ export type SectionName =
   | 'ends'
   | 'relationships'
   | 'relationshipsOnView'
+  | 'relationshipsNotDrawn'
   | 'relationshipsElsewhere'
   | 'connectedShapes'
   | 'nestedShapes'
@@ -17,8 +18,8 @@ export type SectionName =
   | 'views'
   | 'id';
 
-/** Sections of running text, and the details, need no heading. */
-export type TitledSectionName = Exclude<SectionName, 'text' | 'documentation' | 'details'>;
+/** Sections of running text need no heading. */
+export type TitledSectionName = Exclude<SectionName, 'text' | 'documentation'>;
 
 export type Direction = 'outgoing' | 'incoming';
 export type EndRole = 'source' | 'target';
@@ -36,8 +37,6 @@ export type RowContent =
       readonly relationship: Relationship;
       readonly direction: Direction;
       readonly otherEnd: Concept;
-      /** True if the current view has both ends but no connection for the relationship. */
-      readonly isOmitted: boolean;
     }
   | {
       readonly kind: 'end';
@@ -85,5 +84,5 @@ export function findSectionStart(rows: readonly PropertiesRow[], section: Sectio
 }
 
 function hasTitle(name: SectionName): name is TitledSectionName {
-  return name !== 'text' && name !== 'documentation' && name !== 'details';
+  return name !== 'text' && name !== 'documentation';
 }

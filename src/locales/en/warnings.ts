@@ -1,6 +1,6 @@
 export const warnings = {
   title: 'Warnings',
-  subtitle: 'The rest of the model is shown as usual.',
+  subtitle: 'The rest of the model is intact.',
   details: 'Details',
   dismiss: 'Dismiss warning',
   summary: {
@@ -21,7 +21,7 @@ export const warnings = {
     connection: 'A connection was left out',
   },
   onView: 'View: %{view}',
-  missingId: '%{id} refers to %{missingId}, which is missing.',
+  missingId: 'It refers to the missing item %{missingId}.',
   unknownType: {
     one: '%{count} item has this type. It is drawn as a plain box or line.',
     other: '%{count} items have this type. They are drawn as plain boxes or lines.',
