@@ -72,7 +72,7 @@ export function FindProvider({ children }: { children: ReactNode }): ReactNode {
 
   /** Selects the current match if it is among `nextMatches`, and otherwise the first. */
   function showMatches(nextMatches: readonly FindMatch[]): void {
-    originRef.current ??= { camera, selectedItemId };
+    if (!originRef.current) originRef.current = { camera, selectedItemId };
     const indexes = [selectedItemId, lastMatchId].map((id) => findMatchIndex(nextMatches, id));
     const match = nextMatches.at(indexes.find((index) => index >= 0) ?? 0);
     if (match) revealMatch(match);

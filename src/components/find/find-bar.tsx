@@ -90,7 +90,7 @@ export function FindBar(props: FindBarProps): ReactNode {
               autoFocus={shouldFocus}
               onChangeText={changeQuery}
               onSubmitEditing={() => stepMatch(1)}
-              trailing={hasMatches && isCounterInField ? counter : undefined}
+              trailing={hasMatches ? isCounterInField && counter : undefined}
               style={styles.field}
             />
             <IconButton

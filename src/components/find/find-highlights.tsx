@@ -4,14 +4,9 @@ import { G, Path, Text, TSpan } from 'react-native-svg';
 import { DiagramColors } from '@/constants/theme';
 import { FontFamilies } from '@/constants/typography';
 import { toDiagramRect } from '@/lib/diagram/viewport';
-import type { Rect } from '@/lib/geometry';
+import { clamp, type Rect } from '@/lib/geometry';
 import { type Badge, createBadgePath, layOutBadges } from '@/lib/search/match-badges';
-import {
-  createMatchPaths,
-  createOutlinePath,
-  getMatchBounds,
-  MIN_DETAILED_OUTLINE_ZOOM,
-} from '@/lib/search/match-paths';
+import { createMatchPaths, createOutlinePath, getMatchBounds } from '@/lib/search/match-paths';
 import { useFind, useFindControls } from '@/store/find-store';
 import { useTheme } from '@/store/theme-store';
 import { useWorkspace } from '@/store/workspace-store';
@@ -19,6 +14,7 @@ import { useWorkspace } from '@/store/workspace-store';
 const DIMMING_OPACITY = 0.62;
 const OUTLINE_WIDTH_PX = 1.5;
 const CURRENT_OUTLINE_WIDTH_PX = 4;
+const MIN_CURRENT_OUTLINE_WIDTH_PX = 3;
 const DASH_ARRAY_PX = [5, 3.5];
 const BADGE_FONT_SIZE_RATIO = 0.54;
 /** Half of Inter's digit height, as a fraction of the font size. */
@@ -59,7 +55,7 @@ function MatchOutlines({
   zoom,
 }: MatchLayerProps & { sceneBounds: Rect }): ReactNode {
   const { colors } = useTheme();
-  const { dimmingData, outlineData } = createMatchPaths(matchBounds, sceneBounds, region, zoom);
+  const { dimmingData, outlineData, isDetailed } = createMatchPaths(matchBounds, sceneBounds, region, zoom);
   return (
     <>
       <Path
@@ -75,9 +71,7 @@ function MatchOutlines({
         fill="none"
         stroke={DiagramColors.highlight}
         strokeWidth={OUTLINE_WIDTH_PX / zoom}
-        strokeDasharray={
-          zoom < MIN_DETAILED_OUTLINE_ZOOM ? undefined : DASH_ARRAY_PX.map((length) => length / zoom)
-        }
+        strokeDasharray={isDetailed ? DASH_ARRAY_PX.map((length) => length / zoom) : undefined}
       />
     </>
   );
@@ -91,7 +85,9 @@ function CurrentOutline({ bounds, zoom }: { bounds: Rect; zoom: number }): React
       d={createOutlinePath(bounds, zoom)}
       fill="none"
       stroke={DiagramColors.highlight}
-      strokeWidth={(CURRENT_OUTLINE_WIDTH_PX * Math.min(1, 0.6 + zoom / 2)) / zoom}
+      strokeWidth={
+        clamp(CURRENT_OUTLINE_WIDTH_PX * zoom, MIN_CURRENT_OUTLINE_WIDTH_PX, CURRENT_OUTLINE_WIDTH_PX) / zoom
+      }
       strokeLinejoin="round"
     />
   );

@@ -19,7 +19,7 @@ import { useTheme } from '@/store/theme-store';
 import { describeMatch, type MatchContext } from './describe-match';
 
 const TITLE_LINE_COUNT = 2;
-const TITLE_COLUMN_COUNT = 36;
+const TITLE_COLUMN_COUNT = 42;
 /** The list opens with this many rows above the current match. */
 const LEADING_ROW_COUNT = 2;
 const BADGE_SIZE = 24;

@@ -11,18 +11,22 @@ export function toDisjointRects(rects: readonly Rect[]): Rect[] {
       sweepY = rect.y;
       activeRects = activeRects.filter((active) => active.y + active.height > rect.y);
     }
-    const left = rect.x;
-    const right = left + rect.width;
-    let pieces = [rect];
-    for (let index = 0; index < activeRects.length && pieces.length > 0; index++) {
-      const active = activeRects[index];
-      if (active.x < right && active.x + active.width > left)
-        pieces = pieces.flatMap((piece) => subtractRect(piece, active));
-    }
+    const pieces = subtractRects(rect, activeRects);
     if (pieces.length > 0) activeRects.push(rect);
-    disjointRects.push(...pieces);
+    for (const piece of pieces) disjointRects.push(piece);
   }
   return disjointRects;
+}
+
+/** Returns `[rect]` itself if no hole overlaps it. */
+function subtractRects(rect: Rect, holes: readonly Rect[]): Rect[] {
+  const left = rect.x;
+  const right = left + rect.width;
+  const overlappingHoles = holes.filter((hole) => hole.x + hole.width > left && hole.x < right);
+  return overlappingHoles.reduce(
+    (pieces, hole) => pieces.flatMap((piece) => subtractRect(piece, hole)),
+    [rect],
+  );
 }
 
 export function hasArea(rect: Rect): boolean {

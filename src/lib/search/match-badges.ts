@@ -28,6 +28,8 @@ const BADGE_HEIGHT_PX = 22;
 const CURRENT_BADGE_HEIGHT_PX = 28;
 const DIGIT_WIDTH_RATIO = 0.34;
 const MIN_GAP_PX = 2;
+const MIN_OUTSET_PX = 2;
+const MAX_OUTSET_RATIO = 0.42;
 /** Bounds the collision tests when a low zoom puts thousands of matches on the screen. */
 const MAX_CANDIDATE_COUNT = 200;
 
@@ -86,8 +88,10 @@ function listBadgePositions(
   const isVisible = intersectsRect(bounds, visibleRect);
   const minX = isVisible ? visibleRect.x * zoom + width / 2 + MIN_GAP_PX : -Infinity;
   const minY = isVisible ? visibleRect.y * zoom + height / 2 + MIN_GAP_PX : -Infinity;
-  const x = Math.max(outline.x * zoom, minX);
-  const corner = { ordinal, width, height, x, y: Math.max(outline.y * zoom, minY) };
+  // The smaller the match is on the screen, the further its badge moves outward, so as not to hide it.
+  const outset = Math.max(MIN_OUTSET_PX, height * MAX_OUTSET_RATIO - (outline.height * zoom) / 4);
+  const x = Math.max(outline.x * zoom - outset, minX);
+  const corner = { ordinal, width, height, x, y: Math.max(outline.y * zoom - outset, minY) };
   const shiftedX = x + width + CURRENT_BADGE_HEIGHT_PX / 2;
   const hasRoomToShift = shiftedX + width / 2 < (outline.x + outline.width) * zoom;
   return hasRoomToShift ? [corner, { ...corner, x: shiftedX }] : [corner];

@@ -1,25 +1,25 @@
 import { createRoundedRectPath } from '../diagram/path';
 import type { SceneNode } from '../diagram/scene';
-import { expandRect, getCenter, intersectsRect, type Rect } from '../geometry';
+import { expandRect, intersectsRect, type Rect } from '../geometry';
+import { memoizeByIdentity } from '../model/memoize';
 import { hasArea, toDisjointRects } from './disjoint-rects';
 
-// These functions return SVG path data in diagram coordinates. A constant that ends in `_PX` is in screen pixels.
+// Paths are SVG path data in diagram coordinates. Only a constant that ends in `_PX` is in screen pixels.
 
 export interface MatchPaths {
   /** With the even-odd fill rule, it covers the view except for the matches. */
   readonly dimmingData: string;
   readonly outlineData: string;
+  /** False if the outlines are too small or too many for round corners and dashes. */
+  readonly isDetailed: boolean;
 }
 
-/** Includes a shape's border in its hole, in diagram pixels. */
-const HOLE_MARGIN = 1;
 const OUTLINE_GAP_PX = 4;
-/** Keeps the outlines of neighbors apart at a low zoom, in diagram pixels. */
+/** Keeps the outlines of neighbors apart at a low zoom. */
 const MAX_OUTLINE_GAP = 6;
 const CORNER_RADIUS = 10;
-/** Below this zoom, round corners and dashes are too small to see. */
-export const MIN_DETAILED_OUTLINE_ZOOM = 0.25;
-const MIN_MARK_SIZE_PX = 3;
+const MIN_DETAILED_ZOOM = 0.25;
+const MAX_DETAILED_COUNT = 250;
 
 /** A node that its container clips entirely is marked at the position to which Find pans. */
 export function getMatchBounds(node: SceneNode): Rect {
@@ -31,10 +31,7 @@ export function getOutlineRect(bounds: Rect, zoom: number): Rect {
 }
 
 export function createOutlinePath(bounds: Rect, zoom: number): string {
-  const outline = getOutlineRect(bounds, zoom);
-  return zoom < MIN_DETAILED_OUTLINE_ZOOM
-    ? createCompactRectPath(outline)
-    : createRoundedRectPath(outline, CORNER_RADIUS);
+  return createRoundedRectPath(getOutlineRect(bounds, zoom), CORNER_RADIUS);
 }
 
 /** Returns the paths for the matches in `region`. The matches may nest and overlap. */
@@ -44,33 +41,26 @@ export function createMatchPaths(
   region: Rect,
   zoom: number,
 ): MatchPaths {
-  const reach = expandRect(region, MAX_OUTLINE_GAP);
-  const drawnBounds = matchBounds.filter((bounds) => intersectsRect(bounds, reach));
-  const holes = toDisjointRects(drawnBounds.map((bounds) => expandRect(bounds, HOLE_MARGIN)));
+  const paddedRegion = expandRect(region, MAX_OUTLINE_GAP);
+  const drawnBounds = matchBounds.filter((bounds) => intersectsRect(bounds, paddedRegion));
+  const isDetailed = zoom >= MIN_DETAILED_ZOOM && drawnBounds.length <= MAX_DETAILED_COUNT;
   // Inset, so that the square corners of the path stay inside the round corners of the view's background.
   const dimmedArea = expandRect(sceneBounds, -MAX_OUTLINE_GAP);
   return {
-    dimmingData: createCompactRectPath(dimmedArea) + holes.map(createCompactRectPath).join(''),
-    outlineData: drawnBounds.map((bounds) => createOutlinePath(bounds, zoom)).join(''),
+    dimmingData: createRectsPath([dimmedArea].concat(toDisjointRects(drawnBounds))),
+    outlineData: isDetailed
+      ? drawnBounds.map((bounds) => createOutlinePath(bounds, zoom)).join('')
+      : createRectsPath(drawnBounds),
+    isDetailed,
   };
 }
 
-/** Enlarges each rectangle that would be too small to see at `zoom`. */
-export function getMinimapMarkRect(bounds: Rect, zoom: number): Rect {
-  const minSize = MIN_MARK_SIZE_PX / zoom;
-  if (bounds.width >= minSize && bounds.height >= minSize) return bounds;
-  const { x, y } = getCenter(bounds);
-  const width = Math.max(bounds.width, minSize);
-  const height = Math.max(bounds.height, minSize);
-  return { x: x - width / 2, y: y - height / 2, width, height };
+export function createRectsPath(rects: readonly Rect[]): string {
+  return rects.map((rect) => getRectSubpath(rect).data).join('');
 }
 
-export function createMinimapMarkPath(matchBounds: readonly Rect[], zoom: number): string {
-  return matchBounds.map((bounds) => createCompactRectPath(getMinimapMarkRect(bounds, zoom))).join('');
-}
-
-/** Formats five integers instead of eight decimals, because a keystroke can draw thousands of rectangles. */
-function createCompactRectPath({ x, y, width, height }: Rect): string {
+/** Cached and in whole pixels, because a keystroke can put the same 2,000 rectangles into three paths. */
+const getRectSubpath = memoizeByIdentity(({ x, y, width, height }: Rect) => {
   const left = Math.round(x);
-  return `M${left} ${Math.round(y)}H${Math.round(x + width)}V${Math.round(y + height)}H${left}Z`;
-}
+  return { data: `M${left} ${Math.round(y)}H${Math.round(x + width)}V${Math.round(y + height)}H${left}Z` };
+});

@@ -10,20 +10,24 @@ export type PaletteRow = { readonly key: string } & (
   | { readonly kind: 'visitedView'; readonly view: View }
 );
 
-/** A group that is followed by another shows this many results, so that the next group starts on the screen. */
-export const PREVIEW_RESULT_COUNT = 4;
+/** A group that is followed by another shows this many results at first, so that the next group is in reach. */
+const PREVIEW_COUNTS: Readonly<Record<GroupName, number>> = {
+  views: 4,
+  elements: 10,
+  relationships: Infinity,
+};
 
 export function listResultRows(
   groups: readonly ResultGroup[],
   expandedGroupNames: readonly GroupName[],
 ): PaletteRow[] {
   return groups.flatMap(({ name: groupName, results, totalCount }, groupIndex): PaletteRow[] => {
-    const hiddenCount = results.length - PREVIEW_RESULT_COUNT;
+    const hiddenCount = results.length - PREVIEW_COUNTS[groupName];
     // A single hidden result would take no more room than the row that reveals it.
     const isCollapsed =
       hiddenCount > 1 && groupIndex < groups.length - 1 && !expandedGroupNames.includes(groupName);
     const rows: PaletteRow[] = [{ kind: 'groupHeader', key: `header ${groupName}`, groupName, totalCount }];
-    for (const result of isCollapsed ? results.slice(0, PREVIEW_RESULT_COUNT) : results) {
+    for (const result of isCollapsed ? results.slice(0, PREVIEW_COUNTS[groupName]) : results) {
       rows.push({ kind: 'result', key: `${groupName} ${result.item.id}`, result });
     }
     if (isCollapsed) rows.push({ kind: 'showMore', key: `more ${groupName}`, groupName, hiddenCount });

@@ -9,7 +9,9 @@ const ELLIPSIS = '…';
 /** More than any row shows after the first match. */
 const MAX_TRAILING_LENGTH = 160;
 const MIN_LEADING_COLUMN_COUNT = 6;
-const FIRST_FULL_WIDTH_CODE = 0x2e80;
+const FIRST_CJK_CHARACTER = '\u2e80';
+/** Latin capitals, Greek and Cyrillic. */
+const WIDE_LETTER_PATTERN = /[A-Z\u0370-\u052f]/;
 
 /**
  * Returns `text` on one line with `query` marked. If the first match would end beyond `columnCount` Latin
@@ -66,13 +68,19 @@ function findSnippetStart(line: string, match: TextRange, columnCount: number): 
   return wordStart > 0 && wordStart <= match.start ? wordStart : alignToCodePoint(line, start);
 }
 
-/** Returns the offset that lies `columnCount` columns before `offset`. A CJK character takes two columns. */
+/** Returns the offset that lies `columnCount` columns before `offset`. */
 function moveBack(line: string, offset: number, columnCount: number): number {
   let index = offset;
   for (let remainingCount = columnCount; index > 0 && remainingCount > 0; index--) {
-    remainingCount -= line.charCodeAt(index - 1) >= FIRST_FULL_WIDTH_CODE ? 2 : 1;
+    remainingCount -= estimateColumnCount(line[index - 1]);
   }
   return index;
+}
+
+/** The approximate width of `character`, relative to a lowercase Latin letter. */
+function estimateColumnCount(character: string): number {
+  if (character >= FIRST_CJK_CHARACTER) return 2;
+  return WIDE_LETTER_PATTERN.test(character) ? 1.2 : 1;
 }
 
 /** Moves `offset` out of the middle of a surrogate pair. */
