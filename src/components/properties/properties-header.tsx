@@ -70,10 +70,10 @@ function getHeading(
   t: Translate,
 ): { title: string; subtitle: string } {
   if (subject.kind === 'item') {
-    const { sceneItem, view } = subject;
+    const { sceneItem } = subject;
     const typeName = getSceneItemTypeName(model, sceneItem, t);
     return hasBodyText(sceneItem) || sceneItem.label.trim() === ''
-      ? { title: typeName, subtitle: getDisplayName(view, t) }
+      ? { title: typeName, subtitle: t('properties.annotation') }
       : { title: getSceneItemName(model, sceneItem, t), subtitle: typeName };
   }
   const unnamedLabel = t(subject.kind === 'relationship' ? 'properties.relationship' : 'properties.unnamed');

@@ -5,6 +5,8 @@ export const properties = {
   openView: 'Open view',
   unnamed: 'Unnamed',
   relationship: 'Relationship',
+  /** A note, image, group or plain connection, as opposed to an element or relationship. */
+  annotation: 'Annotation',
   showMore: 'Show more',
   showLess: 'Show less',
   sections: {
