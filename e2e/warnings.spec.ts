@@ -35,7 +35,14 @@ const content = writeNativeModel(
     { id: 'views', type: 'diagrams' },
     writeNativeView(
       { id: 'harbor', name: 'Harbor' },
-      writeShape('Quay', 0, 0, writeLine('Cars', 'Ferry node'), writeLine('Cargo', 'Depot node')),
+      writeShape(
+        'Quay',
+        0,
+        0,
+        writeLine('Cars', 'Ferry node'),
+        writeLine('Mail', 'Ferry node'),
+        writeLine('Cargo', 'Depot node'),
+      ),
       writeShape('Ferry', 240, 0),
       writeShape('Depot', 0, 160),
     ),

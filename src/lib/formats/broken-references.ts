@@ -5,7 +5,7 @@ import { appendToMultimap } from '../model/multimap';
 import type { DraftNode, DraftView, ModelDraft } from './model-draft';
 
 type BrokenReference = Extract<ModelWarning, { kind: 'brokenReference' }>;
-type ReportSkippedItem = (itemKind: BrokenReference['itemKind'], itemId: string, missingId: string) => void;
+type Report = (itemKind: BrokenReference['itemKind'], itemId: string, missingId: string) => void;
 
 /** A relationship or a connection. Either end can be another edge. */
 interface Edge {
@@ -14,30 +14,76 @@ interface Edge {
   readonly targetId: string;
 }
 
-/** Removes from `draft` every item that refers to a missing or removed item, and returns one warning for each. */
+/**
+ * Removes from `draft` every item that refers to a missing or removed item. Only an item that refers to an ID
+ * which the file does not declare gets a warning, so one broken relationship counts once on any number of views.
+ */
 export async function removeBrokenReferences(
   draft: ModelDraft,
   checkpoint: Checkpoint,
 ): Promise<ModelWarning[]> {
   const warnings: BrokenReference[] = [];
   const createReporter =
-    (viewId: string | null): ReportSkippedItem =>
+    (viewId: string | null): Report =>
     (itemKind, itemId, missingId) =>
       warnings.push({ kind: 'brokenReference', itemKind, itemId, missingId, viewId });
 
-  removeDanglingEdges(draft.relationships, draft.elements, 'relationship', createReporter(null));
+  const { elements, relationships } = draft;
+  relationships.forEach((relationship) => {
+    const missingId = findMissingEnd(relationship, (id) => elements.has(id) || relationships.has(id));
+    if (missingId !== undefined) createReporter(null)('relationship', relationship.id, missingId);
+  });
+  const removedRelationshipIds = removeDanglingEdges(relationships, elements);
+
   for (const view of draft.views.values()) {
     await checkpoint();
-    const report = createReporter(view.id);
-    const nodeIds = removeBrokenNodes(view, draft, report);
-    removeBrokenConnections(view, nodeIds, draft, report);
+    removeBrokenViewItems(view, draft, removedRelationshipIds, createReporter(view.id));
   }
   return warnings;
 }
 
-/** The children of a removed node move to its parent and keep their position. Returns the remaining node IDs. */
-function removeBrokenNodes(view: DraftView, draft: ModelDraft, report: ReportSkippedItem): Set<string> {
+function removeBrokenViewItems(
+  view: DraftView,
+  draft: ModelDraft,
+  removedRelationshipIds: ReadonlySet<string>,
+  report: Report,
+): void {
+  const { nodeIds, removedNodeIds } = removeBrokenNodes(view, draft, report);
+  const connections = indexConnections(view, nodeIds, draft);
+  const isDeclaredEnd = (id: string): boolean =>
+    nodeIds.has(id) || connections.has(id) || removedNodeIds.has(id);
+  const orphanedIds: string[] = [];
+  connections.forEach((connection) => {
+    const { id, relationshipId } = connection;
+    const lacksRelationship = relationshipId !== null && !draft.relationships.has(relationshipId);
+    if (lacksRelationship) orphanedIds.push(id);
+    const missingId =
+      lacksRelationship && !removedRelationshipIds.has(relationshipId)
+        ? relationshipId
+        : findMissingEnd(connection, isDeclaredEnd);
+    if (missingId !== undefined) report('connection', id, missingId);
+  });
+  orphanedIds.forEach((id) => connections.delete(id));
+  removeDanglingEdges(connections, nodeIds);
+  view.connections = [...connections.values()];
+}
+
+function findMissingEnd(
+  { sourceId, targetId }: Edge,
+  isDeclared: (id: string) => boolean,
+): string | undefined {
+  if (!isDeclared(sourceId)) return sourceId;
+  return isDeclared(targetId) ? undefined : targetId;
+}
+
+/** The children of a removed node move to its parent and keep their position. */
+function removeBrokenNodes(
+  view: DraftView,
+  draft: ModelDraft,
+  report: Report,
+): { nodeIds: Set<string>; removedNodeIds: Set<string> } {
   const nodeIds = new Set<string>();
+  const removedNodeIds = new Set<string>();
   const acceptNode = ({ id, kind, refId }: DraftNode): boolean => {
     const targets = kind === 'viewRef' ? draft.views : draft.elements;
     if (nodeIds.has(id)) {
@@ -46,6 +92,7 @@ function removeBrokenNodes(view: DraftView, draft: ModelDraft, report: ReportSki
     }
     if (refId !== null && !targets.has(refId)) {
       report('node', id, refId);
+      removedNodeIds.add(id);
       return false;
     }
     nodeIds.add(id);
@@ -59,47 +106,40 @@ function removeBrokenNodes(view: DraftView, draft: ModelDraft, report: ReportSki
       return node.children.map((child) => ({ ...child, x: node.x + child.x, y: node.y + child.y }));
     });
   view.nodes = filterNodes(view.nodes);
-  return nodeIds;
+  return { nodeIds, removedNodeIds };
 }
 
-function removeBrokenConnections(
+/** Keeps the first item of the view with each ID. */
+function indexConnections(
   view: DraftView,
   nodeIds: ReadonlySet<string>,
   draft: ModelDraft,
-  report: ReportSkippedItem,
-): void {
+): Map<string, DiagramConnection> {
   const connections = new Map<string, DiagramConnection>();
   for (const connection of view.connections) {
-    const { id, relationshipId } = connection;
-    if (connections.has(id) || nodeIds.has(id)) draft.duplicateIds.add(id);
-    else if (relationshipId === null || draft.relationships.has(relationshipId))
-      connections.set(id, connection);
-    else report('connection', id, relationshipId);
+    if (connections.has(connection.id) || nodeIds.has(connection.id)) draft.duplicateIds.add(connection.id);
+    else connections.set(connection.id, connection);
   }
-  removeDanglingEdges(connections, nodeIds, 'connection', report);
-  view.connections = [...connections.values()];
+  return connections;
 }
 
-/** Removes the edges with a missing end and then, in linear time, the edges that end on a removed one. */
-function removeDanglingEdges(
-  edges: Map<string, Edge>,
-  vertices: { has(id: string): boolean },
-  itemKind: 'relationship' | 'connection',
-  report: ReportSkippedItem,
-): void {
+/** Removes the edges with a missing end and then, in linear time, those that end on a removed one. Returns their IDs. */
+function removeDanglingEdges(edges: Map<string, Edge>, vertices: { has(id: string): boolean }): Set<string> {
   const edgeIdsByEndId = new Map<string, string[]>();
   edges.forEach(({ id, sourceId, targetId }) => {
     if (!vertices.has(sourceId)) appendToMultimap(edgeIdsByEndId, sourceId, id);
     if (!vertices.has(targetId)) appendToMultimap(edgeIdsByEndId, targetId, id);
   });
 
+  const removedIds = new Set<string>();
   const missingIds = [...edgeIdsByEndId.keys()].filter((id) => !edges.has(id));
   // The loop also visits the IDs that it appends.
   for (const missingId of missingIds) {
     for (const edgeId of edgeIdsByEndId.get(missingId) ?? []) {
       if (!edges.delete(edgeId)) continue;
-      report(itemKind, edgeId, missingId);
+      removedIds.add(edgeId);
       missingIds.push(edgeId);
     }
   }
+  return removedIds;
 }
