@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -39,6 +39,8 @@ export function SearchField({
   const { colors, isDark } = useTheme();
   const { t } = useTranslator();
   const { hardwareKeys } = useServices();
+  // A field that unmounts with the focus reports no blur.
+  useEffect(() => () => hardwareKeys.resumeListening(), [hardwareKeys]);
   const clearButton = value !== '' && (
     <IconButton
       icon="x"

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Spacing } from '@/constants/theme';
 
+import { VirtualListCell } from './virtual-list-cell';
+
 /** A scroll offset relative to a row, because the heights of the rows above it are estimates after a remount. */
 export interface ScrollPosition {
   /** The result of `keyExtractor` for the row. */
@@ -61,6 +63,7 @@ export function VirtualList<Item>({
     <View style={styles.container}>
       <FlashList
         ref={listRef}
+        CellRendererComponent={VirtualListCell}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
