@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -37,6 +37,7 @@ export function FindBar(props: FindBarProps): ReactNode {
   const { currentIndex, changeQuery, stepMatch } = useFindControls();
   const { isSingleRow, style, onLayout } = useBarPlacement();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TOOLBAR_FONT_SCALE);
+  const [hasOwnFocus] = useState(shouldFocus);
   const closeBar = (): void => closePanel('find');
   useDismiss(closeBar);
 
@@ -61,7 +62,7 @@ export function FindBar(props: FindBarProps): ReactNode {
     <Overlay>
       <PanelSurface
         label={t('find.label')}
-        hasOwnFocus={shouldFocus}
+        hasOwnFocus={hasOwnFocus}
         onClose={closeBar}
         onLayout={onLayout}
         style={[styles.bar, style, { borderColor: colors.border }]}

@@ -35,7 +35,7 @@ export function FindPanel(): ReactNode {
 
 function OpenFindPanel({ scene, focusRequestCount }: { scene: Scene; focusRequestCount: number }): ReactNode {
   const { t } = useTranslator();
-  const { model, visiblePanels } = useWorkspace();
+  const { model, openPanels, visiblePanels } = useWorkspace();
   const actions = useWorkspaceActions();
   const { matches } = useFind();
   const { query, currentIndex, stepMatch, revealMatch } = useFindControls();
@@ -49,6 +49,8 @@ function OpenFindPanel({ scene, focusRequestCount }: { scene: Scene; focusReques
   // A bar that comes back from under another panel leaves the keyboard closed, until the next focus request.
   const [coveredRequestCount, setCoveredRequestCount] = useState<number>();
   if (!isBarVisible && coveredRequestCount !== focusRequestCount) setCoveredRequestCount(focusRequestCount);
+  // The toolbar button raises the bar above a panel that stays open, which is a focus request too.
+  const shouldFocus = coveredRequestCount !== focusRequestCount || openPanels.indexOf('find') > 0;
 
   const hasNoMatches = isBarVisible && matches.length === 0 && normalizeText(query) !== '';
   const currentLabel =
@@ -80,7 +82,7 @@ function OpenFindPanel({ scene, focusRequestCount }: { scene: Scene; focusReques
         <FindBar
           context={context}
           focusKey={focusRequestCount}
-          shouldFocus={coveredRequestCount !== focusRequestCount}
+          shouldFocus={shouldFocus}
           isListVisible={isListVisible}
           onToggleList={isListVisible ? closeList : openList}
           onSearchWholeModel={searchWholeModel}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -34,13 +34,12 @@ export function MatchList({ context, onClose, onSearchWholeModel }: MatchListPro
   const { matches, query, t } = context;
   const { currentIndex } = useFindControls();
   const listRef = useRef<FlashListRef<FindMatch>>(null);
-  const isLoadedRef = useRef(false);
-  const [initialIndex] = useState(currentIndex - LEADING_ROW_COUNT);
+  const isReadyRef = useRef(false);
   const title = matches.length > 0 ? t('find.matchCount', { count: matches.length }) : t('find.noMatches');
 
   useEffect(() => {
     const list = listRef.current;
-    if (!list || !isLoadedRef.current || currentIndex < 0) return;
+    if (!list || !isReadyRef.current || currentIndex < 0) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (currentIndex <= startIndex || currentIndex >= endIndex)
       void list.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
@@ -56,8 +55,12 @@ export function MatchList({ context, onClose, onSearchWholeModel }: MatchListPro
         ref={listRef}
         data={matches}
         keyExtractor={(match) => match.node.id}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        onLoad={() => (isLoadedRef.current = true)}
+        getInitialPosition={() =>
+          currentIndex > LEADING_ROW_COUNT
+            ? { rowKey: matches[currentIndex - LEADING_ROW_COUNT].node.id, offset: 0 }
+            : undefined
+        }
+        onReady={() => (isReadyRef.current = true)}
         renderItem={({ item, index }) => <MatchRow context={context} match={item} index={index} />}
         ListFooterComponent={
           query === '' ? null : (
@@ -93,6 +96,7 @@ function MatchRow({
       title={<HighlightedText {...title} />}
       subtitle={<HighlightedText {...subtitle} />}
       maxTitleLines={TITLE_LINE_COUNT}
+      maxSubtitleLines={1}
       isCurrent={isCurrent}
       leading={
         <View style={styles.leading}>

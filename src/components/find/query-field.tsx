@@ -19,5 +19,13 @@ export function QueryField(props: QueryFieldProps): ReactNode {
     if (selectsQuery) inputRef.current?.focus();
   }, [selectsQuery]);
 
-  return <SearchField {...props} ref={inputRef} selectTextOnFocus={selectsQuery} blurOnSubmit={false} />;
+  return (
+    <SearchField
+      {...props}
+      ref={inputRef}
+      selectTextOnFocus={selectsQuery}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+    />
+  );
 }

@@ -1,20 +1,16 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { QueryField } from '@/components/find/query-field';
 import { useAnnouncement } from '@/components/find/use-announcement';
-import { Button } from '@/components/ui/button';
-import { ModalPanel } from '@/components/ui/modal-panel';
 import type { ScrollPosition } from '@/components/ui/virtual-list';
-import { Spacing } from '@/constants/theme';
 import { findDestination } from '@/lib/search/find-destination';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
 import { normalizeText } from '@/lib/search/normalize-text';
 import { countMatches, type ModelQuery } from '@/lib/search/search-model';
 import { useTranslator } from '@/store/language-store';
-import { usePalette, usePaletteQuery } from '@/store/palette-store';
+import { usePaletteQuery } from '@/store/palette-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
+import { PaletteFrame } from './palette-frame';
 import { PaletteResults } from './palette-results';
 import { type CompletedSearch, useModelSearch } from './use-model-search';
 
@@ -24,7 +20,6 @@ export function PalettePanel(): ReactNode {
   const { model, view, visiblePanels } = useWorkspace();
   const actions = useWorkspaceActions();
   const query = usePaletteQuery();
-  const { changeQuery } = usePalette();
   const [expandedGroupNames, setExpandedGroupNames] = useState<readonly GroupName[]>([]);
   const scrollPositionRef = useRef<ScrollPosition>(undefined);
   // The query for which the user pressed Enter before its search completed.
@@ -64,24 +59,8 @@ export function PalettePanel(): ReactNode {
   }
 
   if (!isVisible) return null;
-  // A property search is already complete, and the keyboard would hide half of its results.
-  const shouldFocus = !query.isExactProperty;
-  const header = (
-    <View style={styles.header}>
-      <QueryField
-        label={t('palette.label')}
-        value={query.text}
-        autoFocus={shouldFocus}
-        onChangeText={changeQuery}
-        onSubmitEditing={submitQuery}
-        style={styles.field}
-      />
-      <Button variant="text" label={t('common.cancel')} onPress={closePalette} />
-    </View>
-  );
-
   return (
-    <ModalPanel height="full" label={t('palette.label')} header={header} hasOwnFocus onClose={closePalette}>
+    <PaletteFrame onSubmit={submitQuery} onClose={closePalette}>
       <PaletteResults
         search={search}
         isQueryEmpty={isQueryEmpty}
@@ -90,18 +69,6 @@ export function PalettePanel(): ReactNode {
         onChoose={chooseItem}
         onExpand={(groupName) => setExpandedGroupNames([...expandedGroupNames, groupName])}
       />
-    </ModalPanel>
+    </PaletteFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: Spacing.xs,
-    paddingLeft: Spacing.lg,
-    paddingRight: Spacing.xs,
-    paddingBottom: Spacing.xs,
-  },
-  field: { flex: 1 },
-});

@@ -1,6 +1,6 @@
 export const find = {
   label: 'Find in view',
-  hint: 'Find a shape by name, text or ID',
+  hint: 'Find by name, text or ID',
   shapesOnView: { one: '%{count} shape on this view', other: '%{count} shapes on this view' },
   nextMatch: 'Next match',
   previousMatch: 'Previous match',
