@@ -10,7 +10,7 @@ import { sceneToSvg } from '@/lib/export/scene-to-svg';
 import { MAX_FILE_BYTES, ModelReadError } from '@/lib/formats/read-error';
 import { readModel } from '@/lib/formats/read-model';
 import { countBrokenReferences } from '@/lib/model/lookup';
-import { readErrors } from '@/locales/en/read-errors';
+import { en } from '@/locales/en';
 
 async function inspectFile(path: string, svgDirectory: string | undefined): Promise<object> {
   if (statSync(path).size > MAX_FILE_BYTES) throw new ModelReadError('tooLarge');
@@ -48,7 +48,7 @@ function writeSvg(scene: Scene, directory: string): void {
 
 function getErrorMessage(error: unknown): string {
   if (!(error instanceof ModelReadError)) return String(error);
-  return readErrors[error.reason].replace('%{line}', String(error.line));
+  return en.readErrors[error.reason].replace('%{line}', String(error.line));
 }
 
 const { values, positionals } = parseArgs({ allowPositionals: true, options: { svg: { type: 'string' } } });

@@ -1,6 +1,6 @@
 import type { SceneItem } from '@/lib/diagram/scene';
 import { getConcept } from '@/lib/model/lookup';
-import type { Concept, Model, View } from '@/lib/model/model';
+import type { Concept, Model, Relationship, View } from '@/lib/model/model';
 
 import type { Translate } from './translator';
 
@@ -18,6 +18,14 @@ export function getTypeName(item: Concept | View, t: Translate): string {
 /** An unnamed item is shown by its type. */
 export function getDisplayName(item: Concept | View, t: Translate): string {
   return item.name.trim() || getTypeName(item, t);
+}
+
+/** Returns the names of both ends, as in "Order → Invoice". */
+export function getEndNames(model: Model, { sourceId, targetId }: Relationship, t: Translate): string {
+  return [sourceId, targetId]
+    .flatMap((id) => getConcept(model, id) ?? [])
+    .map((end) => getDisplayName(end, t))
+    .join(' → ');
 }
 
 export function getSceneItemTypeName(model: Model, item: SceneItem, t: Translate): string {

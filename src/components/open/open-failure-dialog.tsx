@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import type { OpenFailure } from '@/lib/library/open-flow';
-import type { home } from '@/locales/en/home';
+import type { Catalog } from '@/locales/catalog';
 import type { Translate } from '@/locales/translator';
 import { useTranslator } from '@/store/language-store';
 import { useOpenModel } from '@/store/open-model-store';
@@ -10,7 +10,7 @@ import { useOpenModel } from '@/store/open-model-store';
 import { MessageDialog } from './message-dialog';
 import { RemoveButton } from './remove-button';
 
-type NextStep = keyof typeof home.nextSteps;
+type NextStep = keyof Catalog['home']['nextSteps'];
 
 const NEXT_STEPS: Record<OpenFailure['reason'], NextStep> = {
   unsupported: 'chooseModelFile',

@@ -1,9 +1,9 @@
-import { getConcept, getFolderPath } from '@/lib/model/lookup';
-import type { Model, Relationship, View } from '@/lib/model/model';
+import { formatFolderPath } from '@/lib/model/lookup';
+import type { Model } from '@/lib/model/model';
 import type { SearchableItem } from '@/lib/search/model-index';
 import { getMatchedText, type ModelQuery, type SearchResult } from '@/lib/search/search-model';
 import { createSnippet, joinSnippets, type Snippet } from '@/lib/search/snippet';
-import { getDisplayName, getTypeName } from '@/locales/item-names';
+import { getDisplayName, getEndNames, getTypeName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 
 export interface ResultDescription {
@@ -46,17 +46,6 @@ export function describeResult(
   };
 }
 
-export function formatFolderPath(model: Model, view: View): string {
-  return getFolderPath(model, view.folderId).join(' / ');
-}
-
 function getTitle(model: Model, item: SearchableItem, t: Translate): string {
-  return item.kind === 'relationship' ? formatEnds(model, item, t) : getDisplayName(item, t);
-}
-
-function formatEnds(model: Model, { sourceId, targetId }: Relationship, t: Translate): string {
-  return [sourceId, targetId]
-    .flatMap((id) => getConcept(model, id) ?? [])
-    .map((concept) => getDisplayName(concept, t))
-    .join(' → ');
+  return item.kind === 'relationship' ? getEndNames(model, item, t) : getDisplayName(item, t);
 }

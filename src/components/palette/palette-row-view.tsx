@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TypeTile } from '@/components/ui/type-tile';
 import { Sizes, Spacing } from '@/constants/theme';
+import { formatFolderPath } from '@/lib/model/lookup';
 import { countNodes } from '@/lib/model/lookup';
 import type { Model, View } from '@/lib/model/model';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
@@ -17,7 +18,7 @@ import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace } from '@/store/workspace-store';
 
-import { describeResult, formatFolderPath } from './describe-result';
+import { describeResult } from './describe-result';
 
 interface PaletteRowViewProps {
   model: Model;

@@ -2,7 +2,7 @@ import type { SceneItem } from '@/lib/diagram/scene';
 import { getConcept } from '@/lib/model/lookup';
 import type { Concept, Model, Relationship } from '@/lib/model/model';
 import type { Direction } from '@/lib/properties/rows';
-import { getDisplayName, getSceneItemTypeName } from '@/locales/item-names';
+import { getDisplayName, getEndNames, getSceneItemTypeName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 
 const MAX_ITEM_NAME_LENGTH = 200;
@@ -21,14 +21,6 @@ export function getRelationshipPhrase(
   t: Translate,
 ): string {
   return t(`properties.${direction}.${relationship.accessType ?? relationship.type}`);
-}
-
-/** Returns the names of both ends, as in "Order → Invoice". */
-export function getEndNames(model: Model, { sourceId, targetId }: Relationship, t: Translate): string {
-  return [sourceId, targetId]
-    .flatMap((id) => getConcept(model, id) ?? [])
-    .map((end) => getDisplayName(end, t))
-    .join(` ${DIRECTION_ARROWS.outgoing} `);
 }
 
 /** An unnamed relationship is named by its ends, which tell it apart from others of its type. */

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SceneItemTile, TypeTile } from '@/components/ui/type-tile';
 import { Sizes } from '@/constants/theme';
-import { getFolderPath } from '@/lib/model/lookup';
+import { formatFolderPath } from '@/lib/model/lookup';
 import type { RowOfKind } from '@/lib/properties/rows';
 import { getDisplayName, getSceneItemTypeName, getTypeName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
@@ -125,7 +125,7 @@ export function ViewRow({ row, onPress }: { row: RowOfKind<'view'>; onPress: () 
       title={getDisplayName(view, t)}
       subtitle={joinDetails(
         occurrenceCount > 1 && t('properties.occurrenceCount', { count: occurrenceCount }),
-        getFolderPath(model, view.folderId).join(' / '),
+        formatFolderPath(model, view),
       )}
       leading={<TypeTile item={view} />}
       isChecked={view === currentView}

@@ -8,7 +8,7 @@ import { PanelHeader } from '@/components/ui/panel-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { Sizes } from '@/constants/theme';
-import { getFolderPath } from '@/lib/model/lookup';
+import { getFolderPath, PATH_SEPARATOR } from '@/lib/model/lookup';
 import type { Model, ModelWarning, View } from '@/lib/model/model';
 import { getDisplayName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
@@ -91,7 +91,8 @@ function describeWarning(
     case 'brokenReference': {
       const view = warning.viewId === null ? undefined : model.views.get(warning.viewId);
       const cause = t('warnings.missingId', { missingId: warning.missingId });
-      const viewPath = view && [...getFolderPath(model, view.folderId), getDisplayName(view, t)].join(' / ');
+      const viewPath =
+        view && [...getFolderPath(model, view.folderId), getDisplayName(view, t)].join(PATH_SEPARATOR);
       const subtitle = viewPath ? `${t('warnings.onView', { view: viewPath })}\n${cause}` : cause;
       return { title: t(`warnings.skipped.${warning.itemKind}`), subtitle, view };
     }

@@ -7,7 +7,7 @@ import { MiddleTruncatedText } from '@/components/ui/middle-truncated-text';
 import { Toolbar } from '@/components/ui/toolbar';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Sizes, Spacing } from '@/constants/theme';
-import { getFolderPath } from '@/lib/model/lookup';
+import { getFolderPath, PATH_SEPARATOR } from '@/lib/model/lookup';
 import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
@@ -40,7 +40,7 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
               maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
               style={styles.location}
             >
-              {[modelName, ...getFolderPath(model, view.folderId)].join(' / ')}
+              {[modelName, ...getFolderPath(model, view.folderId)].join(PATH_SEPARATOR)}
             </AppText>
           )}
         </View>

@@ -1,6 +1,6 @@
 import { buildScene } from '@/lib/diagram/build-scene';
 import type { Scene } from '@/lib/diagram/scene';
-import { getFolderPath } from '@/lib/model/lookup';
+import { formatFolderPath } from '@/lib/model/lookup';
 import type { Model, View } from '@/lib/model/model';
 import { listViewsInBrowserOrder } from '@/lib/model/view-tree';
 import { getDisplayName, getTypeName } from '@/locales/item-names';
@@ -55,7 +55,7 @@ function createAllViewsJob({ model, modelName }: ExportSource, { t, language }: 
       createPaperPage(buildScene(model, views[index]), {
         heading: {
           title: viewNames[index],
-          folderPath: getFolderPath(model, views[index].folderId).join(' / '),
+          folderPath: formatFolderPath(model, views[index]),
           pageLabel: t('common.position', { index: index + 1, total: views.length }),
         },
         emptyMessage: t('workspace.emptyViewTitle'),

@@ -31,6 +31,12 @@ export function getFolderPath(model: Model, folderId: string | null): string[] {
     .map((folder) => folder.name);
 }
 
+export const PATH_SEPARATOR = ' / ';
+
+export function formatFolderPath(model: Model, view: View): string {
+  return getFolderPath(model, view.folderId).join(PATH_SEPARATOR);
+}
+
 /** Returns the ID of the top-level folder that contains every view, or `null` if there is none. */
 export function findViewsRootId(model: Model): string | null {
   const topLevelIds = getTopLevelFolderIdsOfViews(model);

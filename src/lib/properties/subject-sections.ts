@@ -1,7 +1,7 @@
 import { getScene } from '../diagram/build-scene';
 import type { Scene, SceneItem } from '../diagram/scene';
 import type { Language } from '../language';
-import { getFolderPath } from '../model/lookup';
+import { formatFolderPath } from '../model/lookup';
 import type { Model, View } from '../model/model';
 import { getNodesInReadingOrder } from '../search/reading-order';
 import {
@@ -52,7 +52,7 @@ function buildModelSections(model: Model): Section[] {
 
 function buildViewSections(model: Model, view: View): Section[] {
   const scene = getScene(model, view);
-  const folderPath = getFolderPath(model, view.folderId).join(' / ');
+  const folderPath = formatFolderPath(model, view);
   const details: RowContent[] = [];
   if (folderPath) details.push({ kind: 'detail', name: 'folder', value: folderPath });
   if (view.viewpoint) details.push({ kind: 'detail', name: 'viewpoint', value: view.viewpoint });
