@@ -5,6 +5,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 
+import { LoggiaDevice } from '@/modules/loggia-device';
+
 import type { Clipboard, KeepAwake, ScreenReader, SystemUi } from '../system';
 
 /** Android rejects a call on the window while no activity exists. There is then no window to change. */
@@ -16,8 +18,10 @@ export function createSystemUi(): SystemUi {
     applyTheme({ forcedScheme, isDark, backgroundColor }) {
       Appearance.setColorScheme(forcedScheme ?? 'unspecified');
       setBackgroundColorAsync(backgroundColor).catch(ignoreMissingActivity);
+      if (Platform.OS !== 'android') return;
       // The style names the color of the buttons.
-      if (Platform.OS === 'android') NavigationBar.setStyle(isDark ? 'light' : 'dark');
+      NavigationBar.setStyle(isDark ? 'light' : 'dark');
+      void LoggiaDevice.setSplashScheme(forcedScheme);
     },
     hideSplash: () => SplashScreen.hide(),
   };

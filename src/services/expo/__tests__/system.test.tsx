@@ -5,8 +5,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 
+import { LoggiaDevice } from '@/modules/loggia-device';
+
 import { clipboard, createKeepAwake, createSystemUi, screenReader } from '../system';
 
+jest.mock('@/modules/loggia-device', () => ({ LoggiaDevice: { setSplashScheme: jest.fn(async () => {}) } }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -41,6 +44,20 @@ test('the System theme returns the color scheme to the device', () => {
   createSystemUi().applyTheme({ forcedScheme: null, isDark: false, backgroundColor: '#FAF4EE' });
   expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });
+
+test.each(['light', 'dark', null])(
+  'only Android stores the scheme %s for the next splash',
+  (forcedScheme) => {
+    createSystemUi().applyTheme({
+      forcedScheme,
+      isDark: forcedScheme !== 'light',
+      backgroundColor: '#111113',
+    });
+    expect(jest.mocked(LoggiaDevice.setSplashScheme).mock.calls).toEqual(
+      Platform.OS === 'android' ? [[forcedScheme]] : [],
+    );
+  },
+);
 
 test('ending one keep-awake activation leaves another active', () => {
   const keepAwake = createKeepAwake();
