@@ -32,6 +32,12 @@ module.exports = function withLocalDataOnly(config) {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:fullBackupContent'] = 'false';
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    // The web view that renders PDFs would upload usage statistics through a process that has network access.
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'android.webkit.WebView.MetricsOptOut',
+      'true',
+    );
     return modConfig;
   });
   return withDangerousMod(config, [

@@ -1,3 +1,10 @@
+const {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withMainActivity,
+} = require('expo/config-plugins');
+
 const MODEL_EXTENSION = 'archimate';
 const MODEL_TYPE_IDENTIFIER = 'app.loggia.archimate';
 
@@ -57,11 +64,38 @@ const INFO_PLIST = {
 };
 
 /**
+ * Android restores a destroyed activity with its first intent, which would open that file again. The local module
+ * skips a flagged intent, and cannot detect the restore itself: `MainActivity` passes on no saved state.
+ */
+function withRestoredIntentFlag(config) {
+  return withMainActivity(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: modConfig.modResults.contents,
+      newSrc:
+        '    if (savedInstanceState != null) intent.addFlags(android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY)',
+      tag: 'loggia-restored-intent',
+      anchor: /super\.onCreate\(/,
+      offset: 0,
+      comment: '    //',
+    }).contents;
+    return modConfig;
+  });
+}
+
+/** expo-file-system holds a file twice in the Java heap while it reads. The default limit is often 192 or 256 MB. */
+function withLargeHeap(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults).$['android:largeHeap'] = 'true';
+    return modConfig;
+  });
+}
+
+/**
  * Offers Loggia for model files in "Open in" and in the share sheet.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = function withModelFileTypes(config) {
   config.android = { ...config.android, intentFilters: INTENT_FILTERS };
   config.ios = { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...INFO_PLIST } };
-  return config;
+  return withLargeHeap(withRestoredIntentFlag(config));
 };

@@ -128,6 +128,23 @@ describe('Android', () => {
     expect(acceptsIntent(action, uriPath, mimeType)).toBe(expected);
   });
 
+  test('a restored activity flags its intent before the local module reads it', () => {
+    expect(readText(`${MAIN_DIRECTORY}/java/app/loggia/viewer/MainActivity.kt`)).toMatch(
+      /if \(savedInstanceState != null\) intent\.addFlags\(\S+LAUNCHED_FROM_HISTORY\)[^}]+super\.onCreate\(/,
+    );
+  });
+
+  test('the app requests the large heap that reading a 100 MB file needs', () => {
+    expect(readManifest().application[0].largeHeap).toBe('true');
+  });
+
+  test('the web view reports no usage statistics', () => {
+    expect(readManifest().application[0]['meta-data']).toContainEqual({
+      name: 'android.webkit.WebView.MetricsOptOut',
+      value: 'true',
+    });
+  });
+
   test('the app runs in any orientation and window size, and without a touchscreen', () => {
     expect(readActivity()).toMatchObject({ screenOrientation: 'unspecified', resizeableActivity: 'true' });
     expect(readManifest()['uses-feature']).toEqual([
@@ -141,6 +158,14 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('the app adopts the scene life cycle, without which a build with Xcode 27 does not launch', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(readText('ios/Loggia/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
   test('the app asks for no permission', () => {
     expect(Object.keys(readPlist('Info.plist')).filter((key) => key.endsWith('UsageDescription'))).toEqual(
       [],
