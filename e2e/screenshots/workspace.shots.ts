@@ -23,6 +23,7 @@ test('selection', async ({ page, capture }) => {
     .click();
   await capture('selection-relationship');
   await getButton(page, 'Close').click();
+  await getButton(page, /^Zoom \d/).click();
   await tapShape(page, 'Related views');
   await capture('selection-group', 1200);
   await getButton(page, 'Properties of Order to delivery').click();

@@ -1,12 +1,6 @@
 import { type ReactNode, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
-import {
-  findMatches,
-  findMatchIndex,
-  type FindMatch,
-  getFindIndex,
-  stepMatchIndex,
-} from '@/lib/search/find-in-view';
+import { findMatchIndex, type FindMatch, getMatches, stepMatchIndex } from '@/lib/search/find-in-view';
 import type { Camera } from '@/lib/workspace/camera';
 
 import { createRequiredContext } from './create-required-context';
@@ -52,7 +46,7 @@ export function FindProvider({ children }: { children: ReactNode }): ReactNode {
   const isVisible = visiblePanels.includes('find') || visiblePanels.includes('matchList');
   // The canvas renders again whenever the identity of the results changes.
   const results = useMemo(
-    () => (scene && isOpen ? createResults(findMatches(getFindIndex(model, scene), query)) : NO_RESULTS),
+    () => (scene && isOpen ? createResults(getMatches(model, scene, query)) : NO_RESULTS),
     [model, scene, isOpen, query],
   );
   const { matches } = results;
@@ -81,7 +75,7 @@ export function FindProvider({ children }: { children: ReactNode }): ReactNode {
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
-    if (scene) showMatches(findMatches(getFindIndex(model, scene), nextQuery));
+    if (scene) showMatches(getMatches(model, scene, nextQuery));
   }
 
   function stepMatch(step: -1 | 1): void {
@@ -90,7 +84,7 @@ export function FindProvider({ children }: { children: ReactNode }): ReactNode {
 
   function restoreOrigin({ camera: originCamera, selectedItemId: originItemId }: SearchOrigin): void {
     const hasNewSelection = selectedItemId !== undefined && selectedItemId !== originItemId;
-    if (!scene || hasNewSelection || findMatches(getFindIndex(model, scene), query).length > 0) return;
+    if (!scene || hasNewSelection || getMatches(model, scene, query).length > 0) return;
     if (originItemId) actions.selectItem(originItemId);
     actions.restoreCamera(originCamera);
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Scene, SceneItem } from '@/lib/diagram/scene';
@@ -43,8 +43,10 @@ interface Workspace {
 
 const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceProvider');
 const [ActionsContext, useWorkspaceActions] = createRequiredContext<WorkspaceActions>('WorkspaceProvider');
+// For list rows, which must not render again whenever the viewport or the selection changes.
+const [ModelContext, useModel] = createRequiredContext<Model>('WorkspaceProvider');
 
-export { useWorkspace, useWorkspaceActions };
+export { useModel, useWorkspace, useWorkspaceActions };
 
 interface WorkspaceProviderProps {
   /** Read on mount only. Give the provider a `key` per model. */
@@ -65,6 +67,8 @@ export function WorkspaceProvider({
   const [actions] = useState(() => bindTransitions(setState));
   const { selectedItemId, camera } = getCurrentEntry(state.history);
   const scene = getCurrentScene(state);
+  const { canvasSize, insets } = state;
+  const frame = useMemo(() => getCanvasFrame({ canvasSize, insets }), [canvasSize, insets]);
 
   const workspace: Workspace = {
     model: state.model,
@@ -80,13 +84,15 @@ export function WorkspaceProvider({
     subjects: state.subjects,
     isPresenting: state.isPresenting,
     camera,
-    frame: getCanvasFrame(state),
-    insets: state.insets,
+    frame,
+    insets,
   };
 
   return (
     <ActionsContext value={actions}>
-      <WorkspaceContext value={workspace}>{children}</WorkspaceContext>
+      <ModelContext value={state.model}>
+        <WorkspaceContext value={workspace}>{children}</WorkspaceContext>
+      </ModelContext>
     </ActionsContext>
   );
 }

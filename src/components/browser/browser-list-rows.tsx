@@ -14,7 +14,7 @@ import type { Element, Model, View as ModelView } from '@/lib/model/model';
 import { findMatchRanges } from '@/lib/search/normalize-text';
 import type { Translate } from '@/locales/translator';
 import { useTranslator } from '@/store/language-store';
-import { useWorkspace } from '@/store/workspace-store';
+import { useModel } from '@/store/workspace-store';
 
 /** Names that differ only at the end must stay distinguishable. */
 const MAX_NAME_LINES = 8;
@@ -81,7 +81,7 @@ interface EntryRowProps {
 
 export function EntryRow({ row: { entry, depth }, query, isCurrent, onPress }: EntryRowProps): ReactNode {
   const { t } = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   const subtitle = getSubtitle(model, entry.item, t);
   return (
     <ListRow

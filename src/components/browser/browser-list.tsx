@@ -11,7 +11,7 @@ import type { Element, View } from '@/lib/model/model';
 import { getOccurrenceIds } from '@/lib/properties/occurrences';
 import { useTranslator } from '@/store/language-store';
 import { usePalette } from '@/store/palette-store';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+import { useModel, useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import { EntryRow, GroupRow } from './browser-list-rows';
 import type { BrowserState } from './use-browser-state';
@@ -28,7 +28,7 @@ export function BrowserList({ state }: { state: BrowserState }): ReactNode {
 /** As a hook of its own it is memoized on these arguments alone, so the render of a keystroke does not filter. */
 function useBrowserRows(tab: BrowserTab, query: string, expansion: Expansion): BrowserRow[] {
   const translator = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   const tree = filterTree(getBrowserTree(model, tab, translator), query);
   return flattenTree(tree, expansion, query !== '');
 }

@@ -16,23 +16,22 @@ import { getViewBox } from '@/lib/export/svg-elements';
 import { clamp, getCenter, type Point } from '@/lib/geometry';
 import { useTranslator } from '@/store/language-store';
 import { useTheme } from '@/store/theme-store';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+import { useWorkspace } from '@/store/workspace-store';
 
 import { MINIMAP_PADDING, useMinimapLayout } from './use-minimap-layout';
 
 const MIN_INDICATOR_SIZE = 6;
 
-export function Minimap({
-  scene,
-  liveViewport,
-}: {
+interface MinimapProps {
   scene: Scene;
   liveViewport: SharedValue<Viewport>;
-}): ReactNode {
+  onMoveEnd: (viewport: Viewport) => void;
+}
+
+export function Minimap({ scene, liveViewport, onMoveEnd }: MinimapProps): ReactNode {
   const { t } = useTranslator();
   const { colors } = useTheme();
   const { size, visibleRect } = useWorkspace().frame;
-  const { moveViewport } = useWorkspaceActions();
   const { position, mapSize, region, zoom } = useMinimapLayout(scene);
   const visibleCenter = getCenter(visibleRect);
 
@@ -49,7 +48,7 @@ export function Minimap({
     .minDistance(0)
     .onBegin(centerOn)
     .onUpdate(centerOn)
-    .onFinalize(() => scheduleOnRN(moveViewport, liveViewport.get()));
+    .onFinalize(() => scheduleOnRN(onMoveEnd, liveViewport.get()));
 
   const indicatorStyle = useAnimatedStyle(() => {
     const shown = toDiagramRect(visibleRect, liveViewport.get(), size);

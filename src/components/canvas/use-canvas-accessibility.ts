@@ -31,6 +31,8 @@ export function useCanvasAccessibility(scene: Scene): ViewProps {
     accessible: true,
     accessibilityRole: 'adjustable',
     accessibilityActions: ACTIONS,
+    // VoiceOver's double-tap arrives here, and TalkBack's as the action `activate`.
+    onAccessibilityTap: () => handleAction('activate'),
     onAccessibilityAction: (event) => handleAction(event.nativeEvent.actionName),
     'aria-label': t('workspace.canvas', { name: view ? getDisplayName(view, t) : '' }),
     'aria-valuetext': selectedNode

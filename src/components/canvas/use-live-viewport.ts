@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { DurationMs } from '@/constants/theme';
 import { isSameViewport, type Viewport } from '@/lib/diagram/viewport';
+import { useWorkspaceActions } from '@/store/workspace-store';
 
 const MOVE_TIMING = { duration: DurationMs.move, easing: Easing.out(Easing.cubic) };
 
@@ -12,14 +14,27 @@ interface LiveViewport {
   readonly liveViewport: SharedValue<Viewport>;
   /** Where `liveViewport` last came to rest. The sharp layers are drawn for it. */
   readonly settledViewport: Viewport;
+  /** Hands the viewport in which a gesture ended to the workspace. */
+  readonly commitViewport: (viewport: Viewport) => void;
 }
 
 /** Animates to `targetViewport` whenever it changes. */
 export function useLiveViewport(targetViewport: Viewport): LiveViewport {
   const liveViewport = useSharedValue(targetViewport);
   const [settledViewport, setSettledViewport] = useState(targetViewport);
+  const { moveViewport } = useWorkspaceActions();
+  const [committedViewports] = useState(() => new WeakSet<Viewport>());
+
+  function commitViewport(viewport: Viewport): void {
+    committedViewports.add(viewport);
+    setSettledViewport(viewport);
+    moveViewport(viewport);
+    Keyboard.dismiss();
+  }
 
   useEffect(() => {
+    // The next gesture can begin before a committed viewport returns here, and must not be pulled back to it.
+    if (committedViewports.delete(targetViewport)) return;
     scheduleOnUI(() => {
       const timing = isSameViewport(liveViewport.get(), targetViewport) ? { duration: 0 } : MOVE_TIMING;
       // Reanimated's types accept an animated object only with an index signature, which a copy has.
@@ -29,7 +44,7 @@ export function useLiveViewport(targetViewport: Viewport): LiveViewport {
         }),
       );
     });
-  }, [liveViewport, targetViewport]);
+  }, [liveViewport, targetViewport, committedViewports]);
 
-  return { liveViewport, settledViewport };
+  return { liveViewport, settledViewport, commitViewport };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Keyboard, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -33,10 +33,11 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
   const actions = useWorkspaceActions();
   const { matchedNodeIds } = useFind();
   const accessibilityProps = useCanvasAccessibility(scene);
-  const { liveViewport, settledViewport } = useLiveViewport(viewport);
+  const { liveViewport, settledViewport, commitViewport } = useLiveViewport(viewport);
   const plan = planDetail(scene, settledViewport, size, PixelRatio.get());
 
   function handleTap(screenPoint: Point, tapViewport: Viewport): void {
+    Keyboard.dismiss();
     const item = findItemAt(scene, toDiagramPoint(screenPoint, tapViewport, size), tapViewport.zoom);
     if (!item) actions.clearSelection();
     else if (matchedNodeIds.has(item.id)) actions.selectItem(item.id);
@@ -47,7 +48,7 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
     liveViewport,
     bounds: scene.bounds,
     size,
-    onMoveEnd: actions.moveViewport,
+    onMoveEnd: commitViewport,
     onTap: handleTap,
     onDoubleTap: actions.toggleFit,
   });
@@ -58,7 +59,9 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
       transform: [
         { translateX: size.width / 2 - x * zoom },
         { translateY: size.height / 2 - y * zoom },
-        { scale: zoom },
+        // `scale` would also scale the z axis, and Android drops a matrix with that small a determinant.
+        { scaleX: zoom },
+        { scaleY: zoom },
       ],
     };
   });
@@ -76,7 +79,7 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
           </Animated.View>
         </View>
       </GestureDetector>
-      {showsMinimap && <Minimap scene={scene} liveViewport={liveViewport} />}
+      {showsMinimap && <Minimap scene={scene} liveViewport={liveViewport} onMoveEnd={commitViewport} />}
     </>
   );
 }

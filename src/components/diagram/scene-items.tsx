@@ -4,7 +4,6 @@ import { ClipPath, Defs, Image, LinearGradient, Path, Rect, Stop, Text, TSpan } 
 import { getDiagramFontFamily } from '@/constants/diagram-fonts';
 import type { Primitive, SceneItem, TextPrimitive } from '@/lib/diagram/scene';
 import {
-  countPrimitiveElements,
   createSvgElements,
   type SvgAttributes,
   type SvgElement,
@@ -48,9 +47,11 @@ function getFontAttributes({ isBold, isItalic }: TextPrimitive): SvgAttributes {
 function renderElements(elements: readonly SvgElement[], onImageLoad?: () => void): ReactElement[] {
   return elements.map(({ tag, attributes, children }, index) => {
     const Component = COMPONENTS_BY_TAG[tag];
-    if (tag === 'image') return <Component key={index} {...attributes} onLoad={onImageLoad} />;
+    // On iOS a path keeps a dash array or width that a later render omits, so such a change needs a new view.
+    const key = `${index} ${attributes.strokeDasharray === undefined} ${attributes.strokeWidth === undefined}`;
+    if (tag === 'image') return <Component key={key} {...attributes} onLoad={onImageLoad} />;
     return (
-      <Component key={index} {...attributes}>
+      <Component key={key} {...attributes}>
         {typeof children === 'object' ? renderElements(children) : children}
       </Component>
     );
@@ -75,9 +76,4 @@ export function SceneItems({ items, onImageLoad }: SceneItemsProps): ReactElemen
       ))}
     </>
   );
-}
-
-/** The number of SVG elements that `SceneItems` mounts for `item`. */
-export function countSvgElements(item: SceneItem): number {
-  return countPrimitiveElements(item.primitives);
 }

@@ -66,6 +66,8 @@ function MatchOutlines({
         fillRule="evenodd"
       />
       <Path
+        // On iOS a path keeps a dash array that a later render omits.
+        key={String(isDetailed)}
         testID="match-outlines"
         d={outlineData}
         fill="none"

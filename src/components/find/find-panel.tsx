@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import type { Scene } from '@/lib/diagram/scene';
 import { normalizeText } from '@/lib/search/normalize-text';
@@ -13,7 +14,6 @@ import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { describeMatch, type MatchContext } from './describe-match';
 import { FindBar } from './find-bar';
 import { MatchList } from './match-list';
-import { useAnnouncement } from './use-announcement';
 
 const ANNOUNCED_COLUMN_COUNT = 80;
 
@@ -44,8 +44,7 @@ function OpenFindPanel({ scene, focusRequestCount }: { scene: Scene; focusReques
   const context: MatchContext = { model, scene, matches, query, t };
 
   const isBarVisible = visiblePanels.includes('find');
-  // In the wide layout the list and the properties dock at the same side, where the later one shows.
-  const isListVisible = visiblePanels.indexOf('matchList') > visiblePanels.indexOf('properties');
+  const isListVisible = visiblePanels.includes('matchList');
   // A bar that comes back from under another panel leaves the keyboard closed, until the next focus request.
   const [coveredRequestCount, setCoveredRequestCount] = useState<number>();
   if (!isBarVisible && coveredRequestCount !== focusRequestCount) setCoveredRequestCount(focusRequestCount);

@@ -4,12 +4,15 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import logoAsset from '@/assets/images/logo.png';
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { Toolbar } from '@/components/ui/toolbar';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Sizes, Spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { usePageFrame } from '@/hooks/use-page-frame';
 import { useTranslator } from '@/store/language-store';
+import { useOpenModel } from '@/store/open-model-store';
 import { useModelLibrary, useRecentModels } from '@/store/recent-models-store';
 
 import { CardMenu } from './card-menu';
@@ -22,6 +25,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslator();
   const library = useModelLibrary();
   const { files, isComplete } = useRecentModels();
+  const { pickModel } = useOpenModel();
+  const isPortrait = useLayout() === 'portrait';
   const frame = usePageFrame(MAX_PAGE_WIDTH);
   const [menuFileId, setMenuFileId] = useState<string | null>(null);
   const menuFile = files.find(({ id }) => id === menuFileId);
@@ -45,6 +50,9 @@ export function HomeScreen(): ReactNode {
             >
               {t('common.appName')}
             </AppText>
+            {files.length > 0 && !isPortrait && (
+              <Button icon="folder" label={t('home.open')} onPress={pickModel} style={styles.openButton} />
+            )}
             <Toolbar>
               <IconButton
                 icon="settings"
@@ -58,7 +66,7 @@ export function HomeScreen(): ReactNode {
         {files.length === 0 ? (
           <EmptyHome frame={frame} />
         ) : (
-          <RecentGrid files={files} frame={frame} onShowMenu={setMenuFileId} />
+          <RecentGrid files={files} frame={frame} hasOpenButton={isPortrait} onShowMenu={setMenuFileId} />
         )}
       </View>
       {menuFile && <CardMenu file={menuFile} onClose={() => setMenuFileId(null)} />}
@@ -72,4 +80,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   logo: { width: Sizes.tile, height: Sizes.tile, borderRadius: Radius.sm },
   title: { flex: 1 },
+  openButton: { minHeight: Sizes.toolbar },
 });

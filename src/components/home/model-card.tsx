@@ -15,6 +15,8 @@ import { CardThumbnail } from './card-thumbnail';
 
 const THUMBNAIL_ASPECT_RATIO = 1.54;
 const BORDER_WIDTH = 1;
+/** On a narrower card the date needs its whole line, so the menu button lies on the thumbnail. */
+const MIN_WIDTH_FOR_MENU_BESIDE_DATE = 160;
 
 interface ModelCardProps {
   file: ModelFile;
@@ -34,6 +36,7 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
     qualifier && (qualifier.kind === 'version' ? t('home.version', qualifier) : file.fileName);
   const summary = formatSummary(file, t);
   const date = file.format === null ? '' : formatRecentDate(translator, new Date(file.lastOpenedAt), now);
+  const isMenuBesideDate = width >= MIN_WIDTH_FOR_MENU_BESIDE_DATE;
   const thumbnailWidth = width - 2 * BORDER_WIDTH;
   const thumbnailHeight = Math.round(thumbnailWidth / THUMBNAIL_ASPECT_RATIO);
 
@@ -60,15 +63,20 @@ export function ModelCard({ file, qualifier, width, now, onOpen, onShowMenu }: M
             <AppText variant="caption" color="textMuted">
               {summary}
             </AppText>
-            <AppText variant="caption" color="textMuted" style={styles.date}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              style={[styles.date, isMenuBesideDate && styles.shortenedDate]}
+            >
               {date}
             </AppText>
           </View>
         </View>
       </Touchable>
-      <View style={styles.menuButton}>
+      <View style={[styles.menuButton, isMenuBesideDate ? { bottom: 0 } : { top: 0 }]}>
         <IconButton
           icon="more-vertical"
+          variant={isMenuBesideDate ? 'plain' : 'tile'}
           size={18}
           color="textMuted"
           label={t('home.cardMenu', { name: [name, qualifierText].filter(Boolean).join(', ') })}
@@ -90,6 +98,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden', borderWidth: BORDER_WIDTH, borderRadius: Radius.lg },
   texts: { flexGrow: 1, paddingHorizontal: Spacing.md, paddingVertical: 10, borderTopWidth: BORDER_WIDTH },
   details: { marginTop: 'auto', paddingTop: Spacing.xxs },
-  date: { minHeight: Sizes.icon, marginRight: Sizes.icon },
-  menuButton: { position: 'absolute', right: 0, bottom: 0 },
+  date: { minHeight: Sizes.icon },
+  shortenedDate: { marginRight: Sizes.icon },
+  menuButton: { position: 'absolute', right: 0 },
 });

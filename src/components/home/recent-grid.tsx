@@ -20,16 +20,19 @@ const OPEN_BUTTON_CLEARANCE = 72;
 interface RecentGridProps {
   files: readonly ModelFile[];
   frame: PageFrame;
+  /** False if the header has the Open button. */
+  hasOpenButton: boolean;
   onShowMenu: (fileId: string) => void;
 }
 
-export function RecentGrid({ files, frame, onShowMenu }: RecentGridProps): ReactNode {
+export function RecentGrid({ files, frame, hasOpenButton, onShowMenu }: RecentGridProps): ReactNode {
   const { t } = useTranslator();
   const { pickModel, openRecent } = useOpenModel();
   const { fontScale } = useWindowDimensions();
   const now = useCurrentTime();
   const { columnCount, cardWidth } = getCardGrid(frame.contentWidth, CARD_GAP, fontScale);
-  const paddingBottom = frame.paddingBottom + OPEN_BUTTON_CLEARANCE * Math.max(fontScale, 1);
+  const paddingBottom =
+    frame.paddingBottom + (hasOpenButton ? OPEN_BUTTON_CLEARANCE * Math.max(fontScale, 1) : 0);
 
   return (
     <>
@@ -55,9 +58,11 @@ export function RecentGrid({ files, frame, onShowMenu }: RecentGridProps): React
           />
         )}
       />
-      <View style={[styles.buttonHost, { bottom: frame.paddingBottom }]}>
-        <Button icon="folder" label={t('home.open')} onPress={pickModel} style={styles.openButton} />
-      </View>
+      {hasOpenButton && (
+        <View style={[styles.buttonHost, { bottom: frame.paddingBottom }]}>
+          <Button icon="folder" label={t('home.open')} onPress={pickModel} style={styles.openButton} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import { useAnnouncement } from '@/components/find/use-announcement';
 import type { ScrollPosition } from '@/components/ui/virtual-list';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { findDestination } from '@/lib/search/find-destination';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
 import { normalizeText } from '@/lib/search/normalize-text';
-import { countMatches, type ModelQuery } from '@/lib/search/search-model';
+import { countMatches, findBestResult, type ModelQuery } from '@/lib/search/search-model';
 import { useTranslator } from '@/store/language-store';
 import { usePaletteQuery } from '@/store/palette-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
@@ -35,21 +35,22 @@ export function PalettePanel(): ReactNode {
     actions.showProperties({ kind: 'concept', id: item.id });
   }
 
-  function chooseFirstResult({ groups }: CompletedSearch): void {
-    if (groups.length > 0) chooseItem(groups[0].results[0].item);
+  function chooseBestResult({ groups }: CompletedSearch): void {
+    const result = findBestResult(groups);
+    if (result) chooseItem(result.item);
   }
 
   const search = useModelSearch(model, query, (completedSearch) => {
     scrollPositionRef.current = undefined;
     setExpandedGroupNames([]);
-    if (isVisible && submittedQueryRef.current === completedSearch.query) chooseFirstResult(completedSearch);
+    if (isVisible && submittedQueryRef.current === completedSearch.query) chooseBestResult(completedSearch);
   });
   const currentSearch = search?.query === query ? search : null;
   const matchCount = isVisible && !isQueryEmpty && currentSearch ? countMatches(currentSearch.groups) : null;
   useAnnouncement(matchCount === null ? null : t('palette.resultCount', { count: matchCount }));
 
   function submitQuery(): void {
-    if (currentSearch) chooseFirstResult(currentSearch);
+    if (currentSearch) chooseBestResult(currentSearch);
     else submittedQueryRef.current = query;
   }
 

@@ -9,7 +9,7 @@ import { Spacing } from '@/constants/theme';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
 import { normalizeText } from '@/lib/search/normalize-text';
 import { listResultRows, listVisitedRows, type PaletteRow } from '@/lib/search/palette-rows';
-import { countMatches, MAX_RESULT_COUNT, type ModelQuery } from '@/lib/search/search-model';
+import { countMatches, findBestResult, MAX_RESULT_COUNT, type ModelQuery } from '@/lib/search/search-model';
 import { useTranslator } from '@/store/language-store';
 import { useTheme } from '@/store/theme-store';
 import { useWorkspace } from '@/store/workspace-store';
@@ -57,6 +57,7 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
     : listVisitedRows(visitedViewIds.flatMap((viewId) => model.views.get(viewId) ?? []));
   const query = shownSearch?.query ?? EMPTY_QUERY;
   const totalCount = countMatches(shownSearch?.groups ?? []);
+  const bestResult = findBestResult(shownSearch?.groups ?? []);
   const limitNotice =
     totalCount > MAX_RESULT_COUNT &&
     t('palette.limitReached', { limit: MAX_RESULT_COUNT, total: totalCount });
@@ -70,12 +71,12 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
       onScrollBeginDrag={Keyboard.dismiss}
       getInitialPosition={() => scrollPositionRef.current}
       onPositionChange={(position) => (scrollPositionRef.current = position)}
-      renderItem={({ item, index }) => (
+      renderItem={({ item }) => (
         <PaletteRowView
           model={model}
           row={item}
           query={query}
-          isDefault={index === 1}
+          isDefault={item.kind === 'result' && item.result === bestResult}
           onChoose={onChoose}
           onExpand={onExpand}
         />

@@ -10,7 +10,7 @@ import { formatFolderPath } from '@/lib/model/lookup';
 import type { RowOfKind } from '@/lib/properties/rows';
 import { getDisplayName, getSceneItemTypeName, getTypeName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+import { useModel, useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import {
   DIRECTION_ARROWS,
@@ -59,7 +59,7 @@ interface RelationshipRowProps {
 
 export function RelationshipRow({ row, onOpenConcept }: RelationshipRowProps): ReactNode {
   const { t } = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   const { relationship, direction, otherEnd } = row;
   const title = getConceptName(model, otherEnd, t);
   const details = joinDetails(
@@ -90,7 +90,7 @@ export function RelationshipRow({ row, onOpenConcept }: RelationshipRowProps): R
 
 export function EndRow({ row, onPress }: { row: RowOfKind<'end'>; onPress: () => void }): ReactNode {
   const { t } = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   return (
     <LinkRow
       title={getConceptName(model, row.concept, t)}
@@ -103,7 +103,7 @@ export function EndRow({ row, onPress }: { row: RowOfKind<'end'>; onPress: () =>
 
 export function ItemRow({ row, onPress }: { row: RowOfKind<'item'>; onPress: () => void }): ReactNode {
   const { t } = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   const title = getSceneItemName(model, row.item, t);
   const typeName = getSceneItemTypeName(model, row.item, t);
   return (

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Sizes, Spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { getOccurrences } from '@/lib/model/lookup';
 import { listSubjectItemIds, type ResolvedSubject } from '@/lib/properties/resolve-subject';
 import { useTranslator } from '@/store/language-store';
@@ -60,14 +61,10 @@ interface BarProps {
 
 function Bar({ message, action }: BarProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View style={[styles.bar, { backgroundColor: action ? colors.accentContainer : colors.controlFill }]}>
-      <AppText
-        aria-live="polite"
-        variant="label"
-        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-        style={styles.message}
-      >
+      <AppText variant="label" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {action && (

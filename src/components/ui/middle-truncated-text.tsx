@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, type AppTextProps } from './app-text';
 
-const TAIL_LENGTH = 9;
+const MAX_TAIL_LENGTH = 10;
+const NO_BREAK_SPACE = '\u00a0';
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 /** One line that keeps its end when it overflows, because many view names differ only there. */
 export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { text: string }): ReactNode {
   // No-break spaces keep the space at the seam, which a text would otherwise drop.
-  const characters = [...text.replace(/\s+/g, '\u00a0')];
-  const isSplit = characters.length > 2 * TAIL_LENGTH && !RIGHT_TO_LEFT_LETTER.test(text);
-  const tailIndex = isSplit ? characters.length - TAIL_LENGTH : characters.length;
+  const characters = [...text.replace(/\s+/g, NO_BREAK_SPACE)];
+  const isSplit = characters.length > 1.5 * MAX_TAIL_LENGTH && !RIGHT_TO_LEFT_LETTER.test(text);
+  const minTailIndex = characters.length - MAX_TAIL_LENGTH;
+  // The tail starts at a word if one starts within it.
+  const tailIndex = isSplit
+    ? Math.max(minTailIndex, characters.indexOf(NO_BREAK_SPACE, minTailIndex))
+    : characters.length;
   return (
     <View style={styles.line}>
       <AppText {...textProps} numberOfLines={1} style={styles.head}>

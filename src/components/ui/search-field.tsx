@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useEffect } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -59,6 +60,8 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
+        // Android would use this color as the opaque background of selected text.
+        selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}

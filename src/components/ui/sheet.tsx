@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DurationMs, Spacing } from '@/constants/theme';
+import { DurationMs, Sizes, Spacing } from '@/constants/theme';
 import { useDismiss } from '@/hooks/use-dismiss';
 import { useKeyboardHeight } from '@/store/keyboard-store';
 import { useTranslator } from '@/store/language-store';
@@ -14,8 +14,11 @@ import { useTheme } from '@/store/theme-store';
 import { Overlay } from './overlay';
 import type { PanelProps } from './panel-props';
 import { PanelSurface } from './panel-surface';
+import { Touchable } from './touchable';
 
 const HALF_HEIGHT_RATIO = 0.5;
+const TOP_GAP_RATIO = 0.035;
+const HANDLE_HEIGHT = 5;
 const MAX_WIDTH = 640;
 const ENTRY_OFFSET = 48;
 const CLOSE_DISTANCE = 96;
@@ -51,7 +54,7 @@ export function Sheet({
   const [isExpanded, setIsExpanded] = useState(false);
   useDismiss(onClose);
 
-  const fullHeight = windowHeight - safeArea.top - Spacing.md;
+  const fullHeight = windowHeight - safeArea.top - Math.round(windowHeight * TOP_GAP_RATIO);
   const minHeight = height === 'half' ? getHalfSheetHeight(windowHeight) : fullHeight;
   const maxLift = fullHeight - minHeight;
   // The distance of the top edge above its lowest resting position. A negative value slides the sheet down.
@@ -82,7 +85,7 @@ export function Sheet({
     <Overlay
       isModal={height !== 'half'}
       onBackdropPress={closesOnBackdrop ? onClose : undefined}
-      style={styles.host}
+      style={[styles.host, { paddingLeft: safeArea.left, paddingRight: safeArea.right }]}
     >
       <PanelSurface
         {...surfaceProps}
@@ -95,13 +98,14 @@ export function Sheet({
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
             {height === 'half' ? (
-              <Pressable
-                role="button"
+              <Touchable
+                feedback="fade"
+                style={styles.handleButton}
                 aria-label={t(isExpanded ? 'common.collapsePanel' : 'common.expandPanel')}
                 onPress={() => setIsExpanded(!isExpanded)}
               >
                 {handle}
-              </Pressable>
+              </Touchable>
             ) : (
               handle
             )}
@@ -117,5 +121,19 @@ export function Sheet({
 const styles = StyleSheet.create({
   host: { alignItems: 'center', justifyContent: 'flex-end' },
   sheet: { width: '100%', maxWidth: MAX_WIDTH, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: Spacing.sm, borderRadius: 3 },
+  // The touch target overlaps the top of the header.
+  handleButton: {
+    alignSelf: 'center',
+    width: 2 * Sizes.touchTarget,
+    height: Sizes.touchTarget,
+    marginBottom: HANDLE_HEIGHT + 2 * Spacing.sm - Sizes.touchTarget,
+    zIndex: 1,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: HANDLE_HEIGHT,
+    marginVertical: Spacing.sm,
+    borderRadius: 3,
+  },
 });

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Shadows, Sizes, Spacing } from '@/constants/theme';
 import { useTranslator } from '@/store/language-store';
 import { useTheme } from '@/store/theme-store';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+import { useModel, useWorkspaceActions } from '@/store/workspace-store';
 
 import { summarizeWarnings } from './warning-rows';
 
@@ -16,7 +16,7 @@ const TEXT_PROPS = { color: 'onWarningContainer', maxFontSizeMultiplier: MAX_TOO
 export function WarningBanner(): ReactNode {
   const { t } = useTranslator();
   const { colors } = useTheme();
-  const { model } = useWorkspace();
+  const model = useModel();
   const { openPanel } = useWorkspaceActions();
   const [isDismissed, setIsDismissed] = useState(false);
   const summaries = summarizeWarnings(model.warnings);

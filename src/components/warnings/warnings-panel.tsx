@@ -13,7 +13,7 @@ import type { Model, ModelWarning, View } from '@/lib/model/model';
 import { getDisplayName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 import { useTranslator } from '@/store/language-store';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
+import { useModel, useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import { buildWarningRows, type WarningKind } from './warning-rows';
 
@@ -63,7 +63,7 @@ export function WarningsPanel(): ReactNode {
 
 function WarningListRow({ warning }: { warning: ModelWarning }): ReactNode {
   const { t } = useTranslator();
-  const { model } = useWorkspace();
+  const model = useModel();
   const { openView } = useWorkspaceActions();
   const { title, subtitle, view } = describeWarning(model, warning, t);
   return (

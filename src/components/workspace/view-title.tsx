@@ -57,10 +57,11 @@ const styles = StyleSheet.create({
     minHeight: Sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: Spacing.sm,
     paddingHorizontal: Spacing.md,
     borderRadius: Radius.lg - Spacing.xxs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexShrink: 1 },
   location: { fontSize: 12, lineHeight: 15 },
 });

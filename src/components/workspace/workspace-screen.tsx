@@ -39,7 +39,7 @@ export function WorkspaceScreen(): ReactNode {
     <PaletteProvider>
       <FindProvider>
         <WorkspaceShortcuts toggles={toggles} />
-        <View aria-hidden={hasModalPanel} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} aria-hidden={hasModalPanel} style={StyleSheet.absoluteFill}>
           <CanvasArea
             showsGrid={toggles.showsGrid}
             showsMinimap={toggles.showsMinimap && !isPresenting && !hasCompactDetail}
@@ -50,7 +50,9 @@ export function WorkspaceScreen(): ReactNode {
           <FindPanel />
           <PropertiesPanel />
         </View>
-        <BrowserPanel />
+        <View collapsable={false} aria-hidden={hasModalPanel && layout === 'wide'} style={styles.browserHost}>
+          <BrowserPanel />
+        </View>
         <PalettePanel />
         <ExportPanel />
         <WarningsPanel />
@@ -66,3 +68,7 @@ function useSafeAreaCanvasInsets(): void {
   useCanvasInset('safe-area-bottom', 'bottom', safeArea.bottom);
   useCanvasInset('safe-area-left', 'left', safeArea.left);
 }
+
+const styles = StyleSheet.create({
+  browserHost: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

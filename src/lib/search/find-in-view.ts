@@ -87,6 +87,16 @@ export function findMatches(index: FindIndex, query: string): FindMatch[] {
   return textMatches.concat(idMatches);
 }
 
+const getLastSearch = memoizeByIdentity((_index: FindIndex) => ({ query: '', matches: [] as FindMatch[] }));
+
+/** `findMatches` for a scene. A keystroke needs the result in its handler and its render, so the last is kept. */
+export function getMatches(model: Model, scene: Scene, query: string): readonly FindMatch[] {
+  const index = getFindIndex(model, scene);
+  const lastSearch = getLastSearch(index);
+  if (lastSearch.query !== query) Object.assign(lastSearch, { query, matches: findMatches(index, query) });
+  return lastSearch.matches;
+}
+
 /** Returns -1 if the node `nodeId` is not among `matches`. */
 export function findMatchIndex(matches: readonly FindMatch[], nodeId: string | null | undefined): number {
   return matches.findIndex((match) => match.node.id === nodeId);

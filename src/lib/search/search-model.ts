@@ -21,6 +21,8 @@ export type MatchedField = 'name' | 'property' | 'documentation' | 'id';
 export interface SearchResult {
   readonly item: SearchableItem;
   readonly field: MatchedField;
+  /** Lower is better, across groups too. */
+  readonly rank: number;
 }
 
 export interface ResultGroup {
@@ -79,6 +81,13 @@ export function countMatches(groups: readonly ResultGroup[]): number {
   return groups.reduce((count, group) => count + group.totalCount, 0);
 }
 
+/** Returns the result that Enter chooses: the one with the best rank, from the earliest group on a tie. */
+export function findBestResult(groups: readonly ResultGroup[]): SearchResult | undefined {
+  const leaders = groups.map((group) => group.results[0]);
+  const bestRank = Math.min(...leaders.map(({ rank }) => rank));
+  return leaders.find(({ rank }) => rank === bestRank);
+}
+
 /** Returns the original text of the field in which `result` matched `query`. */
 export function getMatchedText({ item, field }: SearchResult, query: ModelQuery): string {
   if (field !== 'property') return item[field];
@@ -134,14 +143,17 @@ async function searchGroup(
   entriesByRank.forEach((rankEntries, rank) => {
     if (results.length >= MAX_RESULT_COUNT) return;
     for (const { item } of rankEntries.sort(compareNames))
-      results.push({ item, field: FIELDS_BY_RANK[rank] });
+      results.push({ item, field: FIELDS_BY_RANK[rank], rank });
   });
   return { name, results, totalCount };
 }
 
-/** Compares code units: `Intl.Collator` calls the platform for each pair, which is too slow for a keystroke. */
+/**
+ * A shorter name is closer to the query. Names of one length are compared by code unit, because `Intl.Collator`
+ * calls the platform for each pair, which is too slow for a keystroke.
+ */
 function compareNames(a: IndexEntry, b: IndexEntry): number {
-  return a.name < b.name ? -1 : a.name > b.name ? 1 : 0;
+  return a.name.length - b.name.length || (a.name < b.name ? -1 : a.name > b.name ? 1 : 0);
 }
 
 /** Gives each group an equal share of `MAX_RESULT_COUNT`, and what a small group leaves to the larger ones. */

@@ -1,4 +1,5 @@
 import { getLayout } from '../layout';
+import { FITTED_CAMERA } from './camera';
 import {
   getVisiblePanels,
   type PanelName,
@@ -21,10 +22,14 @@ export function removePanels(
   return { ...state, openPanels: state.openPanels.filter((panel) => !shouldRemove(panel)) };
 }
 
-/** Puts `panel` on top, in place of the palette, the export sheet or the warning list. */
+/** Puts `panel` on top, in place of the palette, the export sheet or the warning list. The browser ends Present. */
 export function openPanel(state: WorkspaceState, panel: PanelName): WorkspaceState {
   const { openPanels } = removePanels(state, (other) => other === panel || MODAL_PANELS.includes(other));
-  return { ...state, openPanels: [...openPanels, panel] };
+  return {
+    ...state,
+    openPanels: [...openPanels, panel],
+    isPresenting: state.isPresenting && panel !== 'browser',
+  };
 }
 
 export function closePanel(state: WorkspaceState, panel: PanelName): WorkspaceState {
@@ -55,8 +60,10 @@ export function popSubject(state: WorkspaceState): WorkspaceState {
   return state.subjects.length > 1 ? { ...state, subjects: state.subjects.slice(0, -1) } : state;
 }
 
+/** Fits the view and closes the panels. The browser's sidebar is only hidden, and returns afterwards. */
 export function startPresenting(state: WorkspaceState): WorkspaceState {
-  return updateCamera({ ...state, isPresenting: true, openPanels: [] }, { focus: null });
+  const closed = removePanels(state, (panel) => panel !== 'browser' || isModalPanel(state, panel));
+  return updateCamera({ ...closed, isPresenting: true }, FITTED_CAMERA);
 }
 
 export function stopPresenting(state: WorkspaceState): WorkspaceState {

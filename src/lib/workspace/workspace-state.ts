@@ -73,12 +73,17 @@ export function getCurrentScene(state: WorkspaceState): Scene | null {
   return view && getScene(state.model, view);
 }
 
-export function getCanvasFrame({ canvasSize, insets }: WorkspaceState): CanvasFrame {
+export function getCanvasFrame({
+  canvasSize,
+  insets,
+}: Pick<WorkspaceState, 'canvasSize' | 'insets'>): CanvasFrame {
   return { size: canvasSize, visibleRect: getVisibleRect(canvasSize, Object.values(insets)) };
 }
 
 /** Of the panels that need the same space, only the topmost shows. Closing it brings back the one below. */
-export function getVisiblePanels({ canvasSize, openPanels }: WorkspaceState): readonly PanelName[] {
+export function getVisiblePanels(state: WorkspaceState): readonly PanelName[] {
+  const { canvasSize, isPresenting } = state;
+  const openPanels = state.openPanels.filter((panel) => !(isPresenting && panel === 'browser'));
   if (getLayout(canvasSize) !== 'wide') return openPanels.slice(-1);
   const exclusivePanels = hasRoomForTwoSidePanels(canvasSize) ? RIGHT_PANELS : [...RIGHT_PANELS, 'browser'];
   const topPanel = openPanels.findLast((panel) => exclusivePanels.includes(panel));

@@ -1,11 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import Svg, { Stop } from 'react-native-svg';
+import Svg, { Path, Stop } from 'react-native-svg';
 
 import { buildScene } from '@/lib/diagram/build-scene';
+import { countPrimitiveElements } from '@/lib/export/svg-elements';
 import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
 
 import { SceneImage } from '../scene-image';
-import { countSvgElements, SceneItems } from '../scene-items';
+import { Primitives, SceneItems } from '../scene-items';
 
 const IMAGE = { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width: 20, height: 10 };
 
@@ -26,13 +27,15 @@ function getNativeViews(name) {
 }
 
 describe('SceneItems', () => {
-  it('mounts as many elements as countSvgElements reports', () => {
+  it('mounts as many elements as countPrimitiveElements reports', () => {
     const [node] = createScene({ gradientEdge: 'top', label: 'a\nb\nc\nd\ne', imagePath: 'logo' }).nodes;
     render(renderInSvg([]));
     const rootViewCount = getNativeViews('RNSVG').length;
     screen.rerender(renderInSvg([node]));
     const stopCount = screen.UNSAFE_getAllByType(Stop).length;
-    expect(getNativeViews('RNSVG').length - rootViewCount + stopCount).toBe(countSvgElements(node));
+    expect(getNativeViews('RNSVG').length - rootViewCount + stopCount).toBe(
+      countPrimitiveElements(node.primitives),
+    );
   });
 
   it('passes one font family without a weight to the native text', () => {
@@ -64,6 +67,20 @@ describe('SceneItems', () => {
     const { props } = getNativeViews('RNSVGPath')[0];
     screen.rerender(renderInSvg([...createScene({ id: 'other' }).nodes, ...nodes]));
     expect(getNativeViews('RNSVGPath')[1].props).toBe(props);
+  });
+});
+
+describe('Primitives', () => {
+  it('mounts a new path when a line loses its dash pattern', () => {
+    const renderLine = (dashArray) => (
+      <Svg>
+        <Primitives primitives={[{ kind: 'path', data: 'M0,0L9,9', stroke: '#000000', dashArray }]} />
+      </Svg>
+    );
+    render(renderLine([2, 2]));
+    const dashedPath = screen.UNSAFE_getByType(Path).instance;
+    screen.rerender(renderLine(undefined));
+    expect(screen.UNSAFE_getByType(Path).instance === dashedPath).toBe(false);
   });
 });
 

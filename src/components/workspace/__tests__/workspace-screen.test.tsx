@@ -61,6 +61,13 @@ describe('a screen reader', () => {
     expect(screen.getByRole('heading', { name: 'Customer' })).toBeOnTheScreen();
   });
 
+  it("opens them with VoiceOver's double-tap", async () => {
+    await renderWorkspace({ model });
+    performAction('increment');
+    fireEvent(getCanvas(), 'accessibilityTap');
+    expect(screen.getByRole('heading', { name: 'Customer' })).toBeOnTheScreen();
+  });
+
   it('has its focus moved into a sheet and back', async () => {
     const services = await renderWorkspace({ model });
     pressButton('Export or print');

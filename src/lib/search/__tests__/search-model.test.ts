@@ -6,7 +6,7 @@ import { createElement, createModel, createRelationship, createView } from '@/te
 
 import { buildModelIndex } from '../model-index';
 import { listResultRows } from '../palette-rows';
-import { getMatchedText, MAX_RESULT_COUNT, searchModel } from '../search-model';
+import { findBestResult, getMatchedText, MAX_RESULT_COUNT, searchModel } from '../search-model';
 
 async function search(content, text, isExactProperty = false) {
   const index = await buildModelIndex(createModel(content), createCheckpoint());
@@ -31,7 +31,20 @@ function createContent(viewCount, elementCount, relationshipCount) {
   };
 }
 
+describe('findBestResult', () => {
+  it('prefers an exact element name to a mention in a view', async () => {
+    const views = [createView({ documentation: 'Shows the CRM.' })];
+    const groups = await search({ views, elements: [createElement({ id: 'exact', name: 'CRM' })] }, 'crm');
+    expect(findBestResult(groups).item.id).toBe('exact');
+  });
+});
+
 describe('searchModel', () => {
+  it('lists shorter names first within a rank', async () => {
+    const elements = ['Server 10', 'Server 2'].map((name) => createElement({ id: name, name }));
+    expect(listResults(await search({ elements }, 'server'))).toEqual(['Server 2 name', 'Server 10 name']);
+  });
+
   it('ranks exact names, prefixes, names, properties, documentation and IDs in that order', async () => {
     const elements = [
       { id: 'x-crm-1' },

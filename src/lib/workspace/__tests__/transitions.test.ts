@@ -182,6 +182,24 @@ describe('the camera', () => {
   });
 });
 
+describe('Present', () => {
+  it('starts with the view fitted', () => {
+    const workspace = createWorkspace();
+    const fittedViewport = workspace.getViewport();
+    workspace.stepZoom(1);
+    workspace.startPresenting();
+    expect(workspace.getViewport()).toEqual(fittedViewport);
+  });
+
+  it('hides the sidebar until it ends', () => {
+    const workspace = createWorkspace({ size: WIDE_SIZE });
+    workspace.startPresenting();
+    expect(workspace.getVisiblePanels()).toEqual([]);
+    workspace.stopPresenting();
+    expect(workspace.getVisiblePanels()).toEqual(['browser']);
+  });
+});
+
 describe('panels', () => {
   it.each([
     [PHONE_SIZE, ['properties']],
