@@ -1,8 +1,10 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { createCheckpoint } from '../batching';
 import type { Model, ModelImage } from '../model/model';
 import { packSections, unpackSections } from './cache-sections';
+import { decodeInChunks } from './decode-chunks';
 
 // The sections of a cache are its signature, the `Header`, arrays of the items of each collection, and the bytes of
 // each image. All but the images are JSON.
@@ -93,5 +95,5 @@ function encodeJson(value: unknown): Uint8Array {
 }
 
 function decodeJson<Value>(section: Uint8Array): Value {
-  return JSON.parse(utf8toStringLoose(section));
+  return JSON.parse(decodeInChunks(new TextDecoder(), section));
 }

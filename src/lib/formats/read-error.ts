@@ -4,6 +4,9 @@ export const MAX_FILE_BYTES = 100 * 1024 * 1024;
 /** The maximum depth of XML elements. Real models stay below 30. */
 export const MAX_NESTING_DEPTH = 200;
 
+/** The maximum length of one text, tag or comment, in UTF-16 code units. Each is parsed in one blocking call. */
+export const MAX_TOKEN_LENGTH = 4_000_000;
+
 export type ReadErrorReason =
   | 'unsupported'
   | 'empty'

@@ -26,6 +26,12 @@ describe('model cache', () => {
     expect([...restored.elements.values()]).toEqual(elements);
   });
 
+  it('keeps characters that span two decoding chunks', async () => {
+    const elements = [createElement({ id: 'a', name: '港é😀'.repeat(5000) })];
+    const restored = deserializeModel(await serializeModel(createModel({ elements }), KEY), KEY);
+    expect([...restored.elements.values()]).toEqual(elements);
+  });
+
   it('is read from any offset of a buffer', () => {
     expect(deserializeModel(Uint8Array.from([0, ...cache]).subarray(1), KEY)).toEqual(model);
   });

@@ -13,7 +13,7 @@ import {
 } from '@/test/fixtures/native-file';
 
 import { CancelledError } from '../../batching';
-import { MAX_FILE_BYTES, MAX_NESTING_DEPTH } from '../read-error';
+import { MAX_FILE_BYTES, MAX_NESTING_DEPTH, MAX_TOKEN_LENGTH } from '../read-error';
 import { readModel } from '../read-model';
 import { getReadError, readFileModel } from './read-fixture';
 
@@ -58,6 +58,7 @@ describe('variations of a file', () => {
     ['character references', FERRY.replace('é', '&#233;').replace('Ferry', '&#x46;erry')],
     ['single quotes and spaces', FERRY.replace(/="([^"]*)"/g, " = '$1'")],
     ['other prefixes', FERRY.replace(/archimate(?=[:=])/g, 'a').replace(/xsi/g, 'schema')],
+    ['reserved attribute names', FERRY.replace(/ id=/g, ' __proto__="a" constructor="b" id=')],
     ['another attribute order', FERRY.replace(/( xsi:type="[^"]*")( id="[^"]*")/g, '$2$1')],
   ])('with %s give the same model', async (_name, file) => {
     expect(await readFileModel(file)).toEqual(await readFileModel(FERRY));
@@ -84,6 +85,16 @@ describe('variations of a file', () => {
       name: 'a/> &lt;',
       documentation: '<b> <!-- &amp; --> </b>',
     });
+  });
+
+  it.each([
+    ['references', 'a &lt;b> &amp;lt; &#x41;', 'a <b> &lt; A'],
+    ['an escaped line end', 'a&#xD;\r\nb', 'a\nb'],
+    ['the end delimiter of CDATA', 'a]]>b]]', 'a]]>b]]'],
+    ['CDATA between references', '&amp;<![CDATA[&amp; &]]>&amp;', '&&amp; &&'],
+  ])('keep text with %s', async (_name, markup, documentation) => {
+    const xml = writeNativeModel({}, `<purpose>${markup}</purpose>`);
+    expect(await readFileModel(xml)).toMatchObject({ documentation });
   });
 
   it('keep a character that spans two decoding chunks', async () => {
@@ -141,6 +152,24 @@ describe('rejected files', () => {
 
   it('with content after the root name its line', async () => {
     expect(await getReadError(`${writeNativeModel({})}<folder/>`)).toEqual({ reason: 'malformed', line: 3 });
+  });
+});
+
+describe.each([
+  ['a text', (length) => `<purpose>${'a'.repeat(length)}</purpose>`],
+  ['a text of references', (length) => `<purpose>${'&lt;'.repeat(length / 4)}</purpose>`],
+  ['an attribute', (length) => `<folder name="${'a'.repeat(length)}"/>`],
+  ['a CDATA section', (length) => `<purpose><![CDATA[${'<br>'.repeat(length / 4)}]]></purpose>`],
+  ['a comment', (length) => `<!--${'<br>'.repeat(length / 4)}-->`],
+])('%s', (_name, writeMarkup) => {
+  const writeModel = (length) => writeNativeModel({}, '<folder/>', writeMarkup(length));
+
+  it('below the length limit is read', async () => {
+    expect(await getReadError(writeModel(MAX_TOKEN_LENGTH - 100))).toBeNull();
+  });
+
+  it('past the length limit is rejected with its line', async () => {
+    expect(await getReadError(writeModel(MAX_TOKEN_LENGTH + 100))).toEqual({ reason: 'malformed', line: 4 });
   });
 });
 

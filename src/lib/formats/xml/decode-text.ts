@@ -1,11 +1,12 @@
 import { getBOMEncoding, legacyHookDecode, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 
 import type { Checkpoint } from '../../batching';
+import { decodeInChunks, type Decoder } from '../decode-chunks';
 import { ModelReadError } from '../read-error';
 import { removePrefix } from './xml-element';
 
 const HEAD_BYTES = 64 * 1024;
-const CHUNK_BYTES = 256 * 1024;
+const BATCH_BYTES = 256 * 1024;
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*?\sencoding\s*=\s*["']([^"']*)/;
 const COMMENT_OR_TAG_NAME = /<!--[^]*?(?:-->|$)|<(!ENTITY|[A-Za-z_][\w.:-]*)/g;
 
@@ -14,13 +15,13 @@ export async function decodeModelText(bytes: Uint8Array, checkpoint: Checkpoint)
   const head = legacyHookDecode(bytes.subarray(0, HEAD_BYTES));
   assertModelRoot(head);
 
-  const decodeChunk = createChunkDecoder(getBOMEncoding(bytes) ?? getDeclaredEncoding(head));
-  const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    chunks.push(decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTES)));
+  const decodeBatch = createBatchDecoder(getBOMEncoding(bytes) ?? getDeclaredEncoding(head));
+  const batches: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += BATCH_BYTES) {
+    batches.push(decodeBatch(bytes.subarray(offset, offset + BATCH_BYTES)));
     await checkpoint();
   }
-  return chunks.join('');
+  return batches.join('');
 }
 
 function assertModelRoot(head: string): void {
@@ -40,12 +41,12 @@ function getDeclaredEncoding(head: string): string {
 }
 
 /** The decoder is never flushed, so a file that ends inside a character is reported as truncated XML. */
-function createChunkDecoder(encoding: string): (chunk: Uint8Array) => string {
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
-  return (chunk) => {
+function createBatchDecoder(encoding: string): (batch: Uint8Array) => string {
+  let decoder: Decoder | undefined;
+  return (batch) => {
     try {
       decoder ??= new TextDecoder(encoding, { fatal: true });
-      return decoder.decode(chunk, { stream: true });
+      return decodeInChunks(decoder, batch);
     } catch {
       throw new ModelReadError('unsupportedEncoding');
     }

@@ -2,16 +2,12 @@ import { XMLParser, type MatcherView } from 'fast-xml-parser';
 
 import { MAX_NESTING_DEPTH } from '../read-error';
 import { decodeReferences } from './decode-references';
-import { CDATA, COMMENT_OR_INSTRUCTION, createErrorAt, type XmlBatch } from './split-xml';
+import { normalizeMarkup } from './normalize-markup';
+import { createErrorAt, type XmlBatch } from './split-xml';
 import { removePrefix, type XmlAttributes, type XmlElement } from './xml-element';
 
 /** These tags are the bulk of a model file. */
 const RECORD_NAMES = new Set(['element', 'relationship', 'view']);
-
-// fast-xml-parser copies text one character at a time, so indentation and comments are removed first.
-const IGNORABLE_REGEX = new RegExp(String.raw`(${CDATA})|${COMMENT_OR_INSTRUCTION}|(>)\s+(?=<[^!?])`, 'g');
-
-const doNothing = (): void => {};
 
 /**
  * Builds the element tree of a document from consecutive batches.
@@ -23,31 +19,29 @@ export class RecordParser {
   private readonly openElements: XmlElement[] = [];
   private completedRecords: XmlElement[] = [];
   private reopenedTagCount = 0;
+  private pendingAttributes: Record<string, string> = {};
 
-  // `updateTag` and `tagValueProcessor` discard their input, so fast-xml-parser builds no tree of its own.
+  // Each callback takes its input and tells fast-xml-parser to discard it, so the library builds no tree of its own.
   private readonly parser = new XMLParser({
     preserveOrder: true,
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
     trimValues: false,
+    processEntities: false,
     jPath: false,
     maxNestedTags: MAX_NESTING_DEPTH,
-    entityDecoder: {
-      decode: decodeReferences,
-      setExternalEntities: doNothing,
-      addInputEntities: doNothing,
-      setXmlVersion: doNothing,
-      reset: doNothing,
+    // Runs for each attribute of a tag, before `updateTag`.
+    ignoreAttributes: (name, path) => {
+      const value = (path as MatcherView).getAttrValue(name);
+      if (typeof value === 'string') this.pendingAttributes[name] = decodeReferences(value);
+      return true;
     },
-    // `null` keeps a value as it is, and skips the library's conversions.
-    attributeValueProcessor: () => null,
-    updateTag: (qualifiedName, path, attributes) => {
+    updateTag: (qualifiedName, path) => {
       if (this.reopenedTagCount > 0) this.reopenedTagCount--;
-      else this.openElement(qualifiedName, attributes, (path as MatcherView).getDepth());
+      else this.openElement(qualifiedName, this.pendingAttributes, (path as MatcherView).getDepth());
+      this.pendingAttributes = {};
       return false;
     },
     tagValueProcessor: (_tagName, text, path) => {
-      this.openElements[(path as MatcherView).getDepth() - 1].text += text;
+      this.openElements[(path as MatcherView).getDepth() - 1].text += decodeReferences(text);
       return '';
     },
   });
@@ -56,13 +50,13 @@ export class RecordParser {
   parseBatch(text: string, batch: XmlBatch): XmlElement[] {
     const startTags = batch.openTagsAtStart.map((name) => `<${name}>`);
     const endTags = batch.openTagsAtEnd.map((name) => `</${name}>`).reverse();
-    const content = text.slice(batch.start, batch.end).replace(IGNORABLE_REGEX, '$1$2');
+    const content = normalizeMarkup(text.slice(batch.start, batch.end));
     this.completedRecords = [];
     this.reopenedTagCount = startTags.length;
     try {
       this.parser.parse([...startTags, content, ...endTags].join(''));
     } catch {
-      // The library rejects names such as `__proto__` and `constructor` for tags and attributes.
+      // The library rejects tag names such as `__proto__` and `constructor`.
       throw createErrorAt('malformed', text, batch.start);
     }
     this.closeElements(endTags.length);

@@ -1,5 +1,5 @@
 import type { Checkpoint } from '../../batching';
-import { MAX_NESTING_DEPTH, ModelReadError, type ReadErrorReason } from '../read-error';
+import { MAX_NESTING_DEPTH, MAX_TOKEN_LENGTH, ModelReadError, type ReadErrorReason } from '../read-error';
 
 /** A range of the text that ends after a tag, with the tags that are open at either end, outermost first. */
 export interface XmlBatch {
@@ -9,10 +9,11 @@ export interface XmlBatch {
   readonly openTagsAtEnd: readonly string[];
 }
 
-const BATCH_LENGTH = 32 * 1024;
+const BATCH_LENGTH = 64 * 1024;
 
-export const COMMENT_OR_INSTRUCTION = String.raw`<!--[^]*?-->|<\?[^]*?\?>`;
-export const CDATA = String.raw`<!\[CDATA\[[^]*?\]\]>`;
+const RAW_CONTENT = `[^]{0,${MAX_TOKEN_LENGTH}}?`;
+export const COMMENT_OR_INSTRUCTION = String.raw`<!--${RAW_CONTENT}-->|<\?${RAW_CONTENT}\?>`;
+export const CDATA = String.raw`<!\[CDATA\[${RAW_CONTENT}\]\]>`;
 const REFERENCE = String.raw`&(?:lt|gt|amp|quot|apos|#\d+|#x[\da-fA-F]+);`;
 const NAME = String.raw`[A-Za-z_\u00c0-\ud7ff][\w.:\u00b7-\ud7ff-]*`;
 const TEXT = createTextPattern('');
@@ -30,6 +31,7 @@ const OUTSIDE_ROOT_REGEX = new RegExp(String.raw`\s*(?:(?:${COMMENT_OR_INSTRUCTI
  * fast-xml-parser does neither: it accepts truncated and mismatched tags, and parses in one blocking call.
  */
 export async function splitXml(text: string, checkpoint: Checkpoint): Promise<XmlBatch[]> {
+  assertTokenLengths(text);
   const batches: XmlBatch[] = [];
   const openTags: string[] = [];
   let start = skipPattern(text, 0, OUTSIDE_ROOT_REGEX);
@@ -54,6 +56,16 @@ export function createErrorAt(reason: ReadErrorReason, text: string, index: numb
   let line = 1;
   while (lineEnd.test(text) && lineEnd.lastIndex <= index) line++;
   return new ModelReadError(reason, line);
+}
+
+/** Neither a tag nor a text contains `<`, so the distance to the next `<` bounds their length without a regex scan. */
+function assertTokenLengths(text: string): void {
+  let index = 0;
+  while (text.length - index > MAX_TOKEN_LENGTH) {
+    const nextIndex = text.lastIndexOf('<', index + MAX_TOKEN_LENGTH);
+    if (nextIndex <= index) throw createErrorAt('malformed', text, index);
+    index = nextIndex;
+  }
 }
 
 /** Updates `openTags` and returns the index at which the batch or the root element ends. */
