@@ -130,7 +130,7 @@ export const es: Catalog = {
     formats: { archimate: 'Archi', archive: 'Comprimido', exchange: 'Intercambio' },
     formatAndViews: '%{format} · %{views}',
     viewCount: { one: '%{count}\u00a0vista', other: '%{count}\u00a0vistas' },
-    noViews: 'Sin vistas',
+    noViews: 'Sin\u00a0vistas',
     detailsLost: 'Ábrelo para recuperar sus detalles',
     version: 'Versión %{number} de %{total}',
     today: 'Hoy, %{time}',
@@ -251,7 +251,7 @@ export const es: Catalog = {
     largeModel: 'Abrir y buscar puede tardar más.',
   },
   find: {
-    label: 'Buscar en la vista',
+    label: 'Buscar',
     hint: 'Busca por nombre, texto o ID',
     shapesOnView: { one: '%{count} forma en esta vista', other: '%{count} formas en esta vista' },
     nextMatch: 'Resultado siguiente',
@@ -266,7 +266,7 @@ export const es: Catalog = {
     propertiesHint: 'Abre sus propiedades',
   },
   palette: {
-    label: 'Buscar en el modelo',
+    label: 'Buscar en todo',
     groups: { views: 'Vistas', elements: 'Elementos', relationships: 'Relaciones' },
     fields: { name: 'Nombre', property: 'Propiedad', documentation: 'Documentación', id: 'ID' },
     visitedViews: 'Vistas recientes',

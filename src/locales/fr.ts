@@ -131,7 +131,7 @@ export const fr: Catalog = {
     formats: { archimate: 'Archi', archive: 'Archive', exchange: 'Échange' },
     formatAndViews: '%{format} · %{views}',
     viewCount: { one: '%{count}\u00a0vue', other: '%{count}\u00a0vues' },
-    noViews: 'Aucune vue',
+    noViews: 'Aucune\u00a0vue',
     detailsLost: 'Ouvrez-le pour rétablir ses détails',
     version: 'Version %{number} sur %{total}',
     today: 'Aujourd’hui, %{time}',
@@ -251,7 +251,7 @@ export const fr: Catalog = {
     largeModel: 'L’ouverture et la recherche peuvent être plus lentes.',
   },
   find: {
-    label: 'Chercher dans la vue',
+    label: 'Rechercher',
     hint: 'Par nom, texte ou ID',
     shapesOnView: { one: '%{count} forme dans cette vue', other: '%{count} formes dans cette vue' },
     nextMatch: 'Résultat suivant',
@@ -266,7 +266,7 @@ export const fr: Catalog = {
     propertiesHint: 'Ouvre ses propriétés',
   },
   palette: {
-    label: 'Chercher dans le modèle',
+    label: 'Tout rechercher',
     groups: { views: 'Vues', elements: 'Éléments', relationships: 'Relations' },
     fields: { name: 'Nom', property: 'Propriété', documentation: 'Documentation', id: 'ID' },
     visitedViews: 'Vues récentes',

@@ -131,7 +131,7 @@ export const pt: Catalog = {
     formats: { archimate: 'Archi', archive: 'Compactado', exchange: 'Intercâmbio' },
     formatAndViews: '%{format} · %{views}',
     viewCount: { one: '%{count}\u00a0visão', other: '%{count}\u00a0visões' },
-    noViews: 'Sem visões',
+    noViews: 'Sem\u00a0visões',
     detailsLost: 'Abra para recuperar os detalhes',
     version: 'Versão %{number} de %{total}',
     today: 'Hoje, %{time}',
@@ -250,7 +250,7 @@ export const pt: Catalog = {
     largeModel: 'Abrir e pesquisar pode demorar mais.',
   },
   find: {
-    label: 'Localizar na visão',
+    label: 'Localizar',
     hint: 'Por nome, texto ou ID',
     shapesOnView: { one: '%{count} forma nesta visão', other: '%{count} formas nesta visão' },
     nextMatch: 'Próximo resultado',
@@ -265,7 +265,7 @@ export const pt: Catalog = {
     propertiesHint: 'Abre as propriedades',
   },
   palette: {
-    label: 'Pesquisar no modelo',
+    label: 'Pesquisar tudo',
     groups: { views: 'Visões', elements: 'Elementos', relationships: 'Relacionamentos' },
     fields: { name: 'Nome', property: 'Propriedade', documentation: 'Documentação', id: 'ID' },
     visitedViews: 'Visões recentes',

@@ -12,7 +12,7 @@ export interface Translator {
   readonly language: Language;
   /** The BCP 47 tag for dates and numbers, such as `en-GB`. */
   readonly locale: string;
-  /** Number values are formatted for `locale`, and string values are inserted as they are. */
+  /** Number values are formatted for `locale`. Strings and the line number `line` are inserted as they are. */
   readonly t: Translate;
   readonly formatNumber: (value: number) => string;
   /** `fraction` 0.5 gives "50%". */
@@ -30,7 +30,7 @@ export function createTranslator(language: Language, locale: string = language):
   // One pass over the message, so that a placeholder inside a model's text is not substituted.
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
-      typeof values[name] === 'number' ? numberFormat.format(values[name]) : values[name],
+      typeof values[name] === 'number' && name !== 'line' ? numberFormat.format(values[name]) : values[name],
     );
 
   return {
