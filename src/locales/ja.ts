@@ -405,7 +405,7 @@ export const ja: Catalog = {
     progressTitles: {
       png: 'エクスポート中…',
       pdf: 'エクスポート中…',
-      allViews: '全ビューをエクスポート中…',
+      allViews: 'エクスポート中…',
       print: '印刷を準備中…',
     },
     exportCancelled: 'エクスポートをキャンセルしました。ファイルは保存されていません。',
