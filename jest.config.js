@@ -19,6 +19,8 @@ function createProject(platform) {
   return {
     ...preset,
     roots: ['<rootDir>/src', '<rootDir>/test'],
+    // Timers of lists and animations then fire only when a test advances them, inside `act`.
+    fakeTimers: { enableGlobally: true },
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-jest.js'],
     transform: {

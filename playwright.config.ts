@@ -5,12 +5,12 @@ import { defineConfig } from '@playwright/test';
 const PORT = 8082;
 
 /** `BASE_URL` points the tests at a running `npm run dev`, in place of the exported build. */
-const { BASE_URL, CHROMIUM_PATH, CI } = process.env;
+const BASE_URL = process.env.BASE_URL;
 
 function findChromium(): string {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
   try {
-    return CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
+    return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
   } catch {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
@@ -20,7 +20,7 @@ export default defineConfig({
   testDir: './e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  forbidOnly: Boolean(CI),
+  forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

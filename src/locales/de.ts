@@ -185,6 +185,7 @@ export const de: Catalog = {
     archiveTooLarge: 'Das Archiv ist entpackt größer als 100\u00a0MB',
     entityDefinitions: 'Die Datei definiert XML-Entitäten, die in Modelldateien nicht vorkommen',
     nestingTooDeep: 'Die Datei ist mehr als 200 Ebenen tief verschachtelt (Zeile\u00a0%{line})',
+    textTooLong: 'Die Datei enthält einen Text mit über 4 Millionen Zeichen (Zeile\u00a0%{line})',
     unsupportedEncoding:
       'Der Text der Datei hat nicht die angegebene Codierung. Speichern Sie sie als UTF-8.',
   },
@@ -198,6 +199,11 @@ export const de: Catalog = {
     export: 'Exportieren oder drucken',
     showProperties: 'Eigenschaften von %{name}',
     canvas: 'Diagramm: %{name}',
+    shapeActions: {
+      increment: 'Nächste Form',
+      decrement: 'Vorherige Form',
+      activate: 'Eigenschaften öffnen',
+    },
     shapeAnnouncement: '%{index} von %{total}, %{name}, %{type}',
     minimap: 'Minikarte',
     grid: 'Raster',
@@ -252,7 +258,7 @@ export const de: Catalog = {
     largeModel: 'Öffnen und Suchen können länger dauern.',
   },
   find: {
-    label: 'Suchen',
+    placeholder: 'Suchen',
     hint: 'Name, Text oder ID suchen',
     shapesOnView: { one: '%{count} Form in dieser Sicht', other: '%{count} Formen in dieser Sicht' },
     nextMatch: 'Nächster Treffer',
@@ -267,7 +273,7 @@ export const de: Catalog = {
     propertiesHint: 'Öffnet die Eigenschaften',
   },
   palette: {
-    label: 'Im Modell suchen',
+    placeholder: 'Im Modell suchen',
     groups: { views: 'Sichten', elements: 'Elemente', relationships: 'Beziehungen' },
     fields: { name: 'Name', property: 'Eigenschaft', documentation: 'Dokumentation', id: 'ID' },
     visitedViews: 'Letzte Sichten',

@@ -184,6 +184,7 @@ export const en = {
     archiveTooLarge: 'The archive unpacks to more than 100 MB',
     entityDefinitions: 'The file defines XML entities, which model files do not use',
     nestingTooDeep: 'The file is nested more than 200 levels deep (line %{line})',
+    textTooLong: 'The file has a text of more than 4 million characters (line %{line})',
     unsupportedEncoding: 'The text of the file is not in the encoding that it declares. Save it as UTF-8.',
   },
   workspace: {
@@ -196,6 +197,7 @@ export const en = {
     export: 'Export or print',
     showProperties: 'Properties of %{name}',
     canvas: 'Diagram: %{name}',
+    shapeActions: { increment: 'Next shape', decrement: 'Previous shape', activate: 'Open properties' },
     shapeAnnouncement: '%{index} of %{total}, %{name}, %{type}',
     minimap: 'Minimap',
     grid: 'Grid',
@@ -250,7 +252,7 @@ export const en = {
     largeModel: 'Opening and searching can take longer.',
   },
   find: {
-    label: 'Find in view',
+    placeholder: 'Find in view',
     hint: 'Find by name, text or ID',
     shapesOnView: { one: '%{count} shape on this view', other: '%{count} shapes on this view' },
     nextMatch: 'Next match',
@@ -265,7 +267,7 @@ export const en = {
     propertiesHint: 'Opens its properties',
   },
   palette: {
-    label: 'Search the model',
+    placeholder: 'Search the model',
     groups: { views: 'Views', elements: 'Elements', relationships: 'Relationships' },
     fields: { name: 'Name', property: 'Property', documentation: 'Documentation', id: 'ID' },
     visitedViews: 'Recent views',

@@ -185,6 +185,7 @@ export const es: Catalog = {
     archiveTooLarge: 'El archivo supera los 100\u00a0MB al descomprimirlo',
     entityDefinitions: 'El archivo define entidades XML, que los modelos no usan',
     nestingTooDeep: 'El archivo supera los 200 niveles de anidación (línea\u00a0%{line})',
+    textTooLong: 'El archivo contiene un texto de más de 4 millones de caracteres (línea\u00a0%{line})',
     unsupportedEncoding: 'El texto del archivo no tiene la codificación que declara. Guárdalo como UTF-8.',
   },
   workspace: {
@@ -197,6 +198,11 @@ export const es: Catalog = {
     export: 'Exportar o imprimir',
     showProperties: 'Propiedades de %{name}',
     canvas: 'Diagrama: %{name}',
+    shapeActions: {
+      increment: 'Forma siguiente',
+      decrement: 'Forma anterior',
+      activate: 'Abrir las propiedades',
+    },
     shapeAnnouncement: '%{index} de %{total}, %{name}, %{type}',
     minimap: 'Minimapa',
     grid: 'Cuadrícula',
@@ -251,7 +257,7 @@ export const es: Catalog = {
     largeModel: 'Abrir y buscar puede tardar más.',
   },
   find: {
-    label: 'Buscar',
+    placeholder: 'Buscar',
     hint: 'Busca por nombre, texto o ID',
     shapesOnView: { one: '%{count} forma en esta vista', other: '%{count} formas en esta vista' },
     nextMatch: 'Resultado siguiente',
@@ -266,7 +272,7 @@ export const es: Catalog = {
     propertiesHint: 'Abre sus propiedades',
   },
   palette: {
-    label: 'Buscar en todo',
+    placeholder: 'Buscar en todo',
     groups: { views: 'Vistas', elements: 'Elementos', relationships: 'Relaciones' },
     fields: { name: 'Nombre', property: 'Propiedad', documentation: 'Documentación', id: 'ID' },
     visitedViews: 'Vistas recientes',

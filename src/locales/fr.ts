@@ -186,6 +186,7 @@ export const fr: Catalog = {
     archiveTooLarge: 'L’archive décompressée dépasse 100\u00a0Mo',
     entityDefinitions: 'Le fichier définit des entités XML, que les modèles n’utilisent pas',
     nestingTooDeep: 'Le fichier dépasse 200 niveaux d’imbrication (ligne\u00a0%{line})',
+    textTooLong: 'Le fichier contient un texte de plus de 4 millions de caractères (ligne\u00a0%{line})',
     unsupportedEncoding: 'Le texte du fichier n’a pas l’encodage déclaré. Enregistrez-le en UTF-8.',
   },
   workspace: {
@@ -198,6 +199,11 @@ export const fr: Catalog = {
     export: 'Exporter ou imprimer',
     showProperties: 'Propriétés de %{name}',
     canvas: 'Diagramme\u00a0: %{name}',
+    shapeActions: {
+      increment: 'Forme suivante',
+      decrement: 'Forme précédente',
+      activate: 'Ouvrir les propriétés',
+    },
     shapeAnnouncement: '%{index} sur %{total}, %{name}, %{type}',
     minimap: 'Minicarte',
     grid: 'Grille',
@@ -251,7 +257,7 @@ export const fr: Catalog = {
     largeModel: 'L’ouverture et la recherche peuvent être plus lentes.',
   },
   find: {
-    label: 'Rechercher',
+    placeholder: 'Rechercher',
     hint: 'Par nom, texte ou ID',
     shapesOnView: { one: '%{count} forme dans cette vue', other: '%{count} formes dans cette vue' },
     nextMatch: 'Résultat suivant',
@@ -266,7 +272,7 @@ export const fr: Catalog = {
     propertiesHint: 'Ouvre ses propriétés',
   },
   palette: {
-    label: 'Tout rechercher',
+    placeholder: 'Tout rechercher',
     groups: { views: 'Vues', elements: 'Éléments', relationships: 'Relations' },
     fields: { name: 'Nom', property: 'Propriété', documentation: 'Documentation', id: 'ID' },
     visitedViews: 'Vues récentes',

@@ -185,6 +185,7 @@ export const ja: Catalog = {
     archiveTooLarge: 'アーカイブの展開後のサイズが100\u00a0MBを超えています',
     entityDefinitions: 'モデルファイルでは使われないXMLエンティティが定義されています',
     nestingTooDeep: 'ファイルの入れ子が200階層を超えています（%{line}行目）',
+    textTooLong: 'ファイルに400万文字を超えるテキストがあります（%{line}行目）',
     unsupportedEncoding: 'ファイルの文字コードが宣言と異なります。UTF-8で保存してください。',
   },
   workspace: {
@@ -197,6 +198,7 @@ export const ja: Catalog = {
     export: 'エクスポートと印刷',
     showProperties: '%{name}のプロパティ',
     canvas: 'ダイアグラム：%{name}',
+    shapeActions: { increment: '次の図形', decrement: '前の図形', activate: 'プロパティを開く' },
     shapeAnnouncement: '%{total}個中%{index}個目、%{name}、%{type}',
     minimap: 'ミニマップ',
     grid: 'グリッド',
@@ -248,7 +250,7 @@ export const ja: Catalog = {
     largeModel: '読み込みや検索に時間がかかることがあります。',
   },
   find: {
-    label: 'ビュー内検索',
+    placeholder: 'ビュー内検索',
     hint: '名前、テキスト、IDで検索',
     shapesOnView: { other: 'このビューの図形：%{count}個' },
     nextMatch: '次を検索',
@@ -263,7 +265,7 @@ export const ja: Catalog = {
     propertiesHint: 'プロパティを開きます',
   },
   palette: {
-    label: 'モデルを検索',
+    placeholder: 'モデルを検索',
     groups: { views: 'ビュー', elements: '要素', relationships: '関係' },
     fields: { name: '名前', property: 'プロパティ', documentation: 'ドキュメント', id: 'ID' },
     visitedViews: '最近見たビュー',

@@ -184,6 +184,7 @@ export const pt: Catalog = {
     archiveTooLarge: 'O arquivo descompactado tem mais de 100\u00a0MB',
     entityDefinitions: 'O arquivo define entidades XML, que os modelos não usam',
     nestingTooDeep: 'O arquivo tem mais de 200 níveis de aninhamento (linha\u00a0%{line})',
+    textTooLong: 'O arquivo contém um texto com mais de 4 milhões de caracteres (linha\u00a0%{line})',
     unsupportedEncoding: 'O texto do arquivo não está na codificação declarada. Salve-o como UTF-8.',
   },
   workspace: {
@@ -196,6 +197,11 @@ export const pt: Catalog = {
     export: 'Exportar ou imprimir',
     showProperties: 'Propriedades de %{name}',
     canvas: 'Diagrama: %{name}',
+    shapeActions: {
+      increment: 'Próxima forma',
+      decrement: 'Forma anterior',
+      activate: 'Abrir as propriedades',
+    },
     shapeAnnouncement: '%{index} de %{total}, %{name}, %{type}',
     minimap: 'Minimapa',
     grid: 'Grade',
@@ -250,7 +256,7 @@ export const pt: Catalog = {
     largeModel: 'Abrir e pesquisar pode demorar mais.',
   },
   find: {
-    label: 'Localizar',
+    placeholder: 'Localizar',
     hint: 'Por nome, texto ou ID',
     shapesOnView: { one: '%{count} forma nesta visão', other: '%{count} formas nesta visão' },
     nextMatch: 'Próximo resultado',
@@ -265,7 +271,7 @@ export const pt: Catalog = {
     propertiesHint: 'Abre as propriedades',
   },
   palette: {
-    label: 'Pesquisar tudo',
+    placeholder: 'Pesquisar tudo',
     groups: { views: 'Visões', elements: 'Elementos', relationships: 'Relacionamentos' },
     fields: { name: 'Nome', property: 'Propriedade', documentation: 'Documentação', id: 'ID' },
     visitedViews: 'Visões recentes',

@@ -193,6 +193,7 @@ export const uk: Catalog = {
     archiveTooLarge: 'Розпакований архів перевищує 100\u00a0МБ',
     entityDefinitions: 'Файл визначає сутності XML, яких не буває у файлах моделей',
     nestingTooDeep: 'У файлі понад 200 рівнів вкладеності (рядок\u00a0%{line})',
+    textTooLong: 'Файл містить текст, довший за 4 мільйони символів (рядок\u00a0%{line})',
     unsupportedEncoding: 'Кодування файлу не збігається із зазначеним у ньому. Збережіть його в UTF-8.',
   },
   workspace: {
@@ -205,6 +206,11 @@ export const uk: Catalog = {
     export: 'Експорт і друк',
     showProperties: 'Властивості: %{name}',
     canvas: 'Діаграма: %{name}',
+    shapeActions: {
+      increment: 'Наступна фігура',
+      decrement: 'Попередня фігура',
+      activate: 'Відкрити властивості',
+    },
     shapeAnnouncement: '%{index} з %{total}, %{name}, %{type}',
     minimap: 'Мінікарта',
     grid: 'Сітка',
@@ -276,7 +282,7 @@ export const uk: Catalog = {
     largeModel: 'Відкриття й пошук можуть тривати довше.',
   },
   find: {
-    label: 'Знайти',
+    placeholder: 'Знайти',
     hint: 'Шукайте назву, текст або ID',
     shapesOnView: {
       one: '%{count} фігура в поданні',
@@ -301,7 +307,7 @@ export const uk: Catalog = {
     propertiesHint: 'Відкриває властивості',
   },
   palette: {
-    label: 'Пошук у моделі',
+    placeholder: 'Пошук у моделі',
     groups: { views: 'Подання', elements: 'Елементи', relationships: 'Зв’язки' },
     fields: { name: 'Назва', property: 'Властивість', documentation: 'Документація', id: 'ID' },
     visitedViews: 'Недавні подання',

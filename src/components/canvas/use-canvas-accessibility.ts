@@ -7,7 +7,7 @@ import { getDisplayName, getSceneItemTypeName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+const ACTION_NAMES = ['increment', 'decrement', 'activate'] as const;
 
 /**
  * Makes the canvas one adjustable element: a screen reader's swipe up and down goes through the shapes in
@@ -30,7 +30,7 @@ export function useCanvasAccessibility(scene: Scene): ViewProps {
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
-    accessibilityActions: ACTIONS,
+    accessibilityActions: ACTION_NAMES.map((name) => ({ name, label: t(`workspace.shapeActions.${name}`) })),
     // VoiceOver's double-tap arrives here, and TalkBack's as the action `activate`.
     onAccessibilityTap: () => handleAction('activate'),
     onAccessibilityAction: (event) => handleAction(event.nativeEvent.actionName),

@@ -61,7 +61,7 @@ export function FindBar(props: FindBarProps): ReactNode {
   return (
     <Overlay>
       <PanelSurface
-        label={t('find.label')}
+        label={t('workspace.find')}
         hasOwnFocus={hasOwnFocus}
         onClose={closeBar}
         onLayout={onLayout}
@@ -86,7 +86,8 @@ export function FindBar(props: FindBarProps): ReactNode {
           <View style={[styles.row, isSingleRow && styles.fieldColumn]}>
             <QueryField
               key={focusKey}
-              label={t('find.label')}
+              label={t('workspace.find')}
+              placeholder={t('find.placeholder')}
               value={query}
               autoFocus={shouldFocus}
               onChangeText={changeQuery}

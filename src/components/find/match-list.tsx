@@ -96,7 +96,6 @@ function MatchRow({
       title={<HighlightedText {...title} />}
       subtitle={<HighlightedText {...subtitle} />}
       maxTitleLines={TITLE_LINE_COUNT}
-      maxSubtitleLines={1}
       isCurrent={isCurrent}
       leading={
         <View style={styles.leading}>

@@ -20,6 +20,7 @@ const NEXT_STEPS: Record<OpenFailure['reason'], NextStep> = {
   damagedArchive: 'saveAgain',
   entityDefinitions: 'saveAgain',
   nestingTooDeep: 'saveAgain',
+  textTooLong: 'saveAgain',
   unsupportedEncoding: 'saveAgain',
   tooLarge: 'exportPart',
   archiveTooLarge: 'exportPart',
@@ -68,7 +69,7 @@ function getFailureTitle({ reason, line }: OpenFailure, t: Translate): string {
       return t(`home.errors.${reason}`);
     case 'malformed':
     case 'nestingTooDeep':
-      // A line number has no digit grouping.
+    case 'textTooLong':
       return t(`readErrors.${reason}`, { line: String(line) });
     default:
       return t(`readErrors.${reason}`);

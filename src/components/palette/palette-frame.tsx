@@ -25,7 +25,8 @@ export function PaletteFrame({ onSubmit, onClose, children }: PaletteFrameProps)
   const header = (
     <View style={styles.header}>
       <QueryField
-        label={t('palette.label')}
+        label={t('workspace.palette')}
+        placeholder={t('palette.placeholder')}
         value={query.text}
         autoFocus={shouldFocus}
         onChangeText={changeQuery}
@@ -39,7 +40,7 @@ export function PaletteFrame({ onSubmit, onClose, children }: PaletteFrameProps)
   return (
     <ModalPanel
       height="full"
-      label={t('palette.label')}
+      label={t('workspace.palette')}
       header={header}
       hasOwnFocus={shouldFocus}
       onClose={onClose}

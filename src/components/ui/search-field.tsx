@@ -18,9 +18,9 @@ import { useTheme } from '@/store/theme-store';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
-interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'placeholder' | 'onBlur'> {
+interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
   ref?: Ref<TextInput>;
-  /** The accessibility label and the placeholder. */
+  /** The accessibility label, and the default placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;

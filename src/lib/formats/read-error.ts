@@ -17,11 +17,12 @@ export type ReadErrorReason =
   | 'archiveTooLarge'
   | 'entityDefinitions'
   | 'nestingTooDeep'
+  | 'textTooLong'
   | 'unsupportedEncoding';
 
 export class ModelReadError extends Error {
   readonly reason: ReadErrorReason;
-  /** The 1-based line of the XML text. Set for the reasons `malformed` and `nestingTooDeep`. */
+  /** The 1-based line of the XML text. Set for the reasons `malformed`, `nestingTooDeep` and `textTooLong`. */
   readonly line: number | null;
 
   constructor(reason: ReadErrorReason, line: number | null = null) {

@@ -5,7 +5,6 @@ import { createElement, createModel } from '@/test/fixtures/model-builder';
 import { pressButton, renderWorkspace, WIDE_SIZE } from '@/test/render-app';
 
 // FlashList updates its state in an animation frame, which must not run outside act().
-jest.useFakeTimers();
 
 async function openBrowser() {
   await renderWorkspace({ model: orderModel });

@@ -24,9 +24,6 @@ function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('lays out one device pixel per pixel of the PNG, on white', () => {
   renderStage([createNode()]);
   expect(screen.getByTestId('capture-stage', HIDDEN)).toHaveStyle({

@@ -103,7 +103,7 @@ describe('all views', () => {
     const endCall = await holdCall(pdfRenderer, () => submitOption('All views as PDF'));
     screen.unmount();
     await endCall();
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await jest.advanceTimersByTimeAsync(100);
     expect(pdfRenderer.batches).toHaveLength(1);
   });
 });

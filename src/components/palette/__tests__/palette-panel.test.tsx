@@ -40,8 +40,6 @@ const model = createModel({
   ],
 });
 
-jest.useFakeTimers();
-
 const onRender = jest.fn();
 const getState = () => onRender.mock.lastCall[0];
 const getField = () => screen.getByRole('searchbox', { name: 'Search the model' });

@@ -6,8 +6,6 @@ import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { createElement, createModel, createNode, createView } from '@/test/fixtures/model-builder';
 import { pressButton, renderWorkspace } from '@/test/render-app';
 
-jest.useFakeTimers();
-
 let workspace;
 let actions;
 

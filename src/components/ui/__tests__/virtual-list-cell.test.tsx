@@ -3,8 +3,6 @@ import { Text } from 'react-native';
 
 import { VirtualList } from '../virtual-list';
 
-jest.useFakeTimers();
-
 function renderList(data) {
   return (
     <VirtualList data={data} keyExtractor={String} renderItem={({ item }) => <Text>{String(item)}</Text>} />

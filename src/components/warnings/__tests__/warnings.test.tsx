@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createModel, createView } from '@/test/fixtures/model-builder';
 import { pressButton, renderWorkspace } from '@/test/render-app';
 
-jest.useFakeTimers();
-
 const brokenNode = {
   kind: 'brokenReference',
   itemKind: 'node',

@@ -169,7 +169,10 @@ describe.each([
   });
 
   it('past the length limit is rejected with its line', async () => {
-    expect(await getReadError(writeModel(MAX_TOKEN_LENGTH + 100))).toEqual({ reason: 'malformed', line: 4 });
+    expect(await getReadError(writeModel(MAX_TOKEN_LENGTH + 100))).toEqual({
+      reason: 'textTooLong',
+      line: 4,
+    });
   });
 });
 

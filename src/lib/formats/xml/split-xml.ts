@@ -63,7 +63,7 @@ function assertTokenLengths(text: string): void {
   let index = 0;
   while (text.length - index > MAX_TOKEN_LENGTH) {
     const nextIndex = text.lastIndexOf('<', index + MAX_TOKEN_LENGTH);
-    if (nextIndex <= index) throw createErrorAt('malformed', text, index);
+    if (nextIndex <= index) throw createErrorAt('textTooLong', text, index);
     index = nextIndex;
   }
 }
@@ -74,7 +74,7 @@ function scanBatch(text: string, start: number, openTags: string[]): number {
   TOKEN_REGEX.lastIndex = start;
   do {
     const token = TOKEN_REGEX.exec(text);
-    if (!token) throw createErrorAt('malformed', text, skipPattern(text, index, TEXT_REGEX));
+    if (!token) throw createTokenError(text, skipPattern(text, index, TEXT_REGEX));
     index = TOKEN_REGEX.lastIndex;
     // Indexed access is several times faster than array destructuring without a JIT.
     const startTagName = token[1];
@@ -85,6 +85,16 @@ function scanBatch(text: string, start: number, openTags: string[]): number {
     if (openTags.length > MAX_NESTING_DEPTH) throw createErrorAt('nestingTooDeep', text, index);
   } while (openTags.length > 0 && index - start < BATCH_LENGTH);
   return index;
+}
+
+/** A comment or CDATA section fails to match if it is truncated, or if it does not end within the length limit. */
+function createTokenError(text: string, index: number): ModelReadError {
+  const isRawSection = text.startsWith('<!--', index) || text.startsWith('<![CDATA[', index);
+  return createErrorAt(
+    isRawSection && text.length - index > MAX_TOKEN_LENGTH ? 'textTooLong' : 'malformed',
+    text,
+    index,
+  );
 }
 
 /** Returns the index after the match of `stickyRegex` at `index`. The pattern must match the empty string. */

@@ -28,15 +28,13 @@ function writeCacheFile(path) {
 }
 
 function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
   resetFileSystem();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('pdfRenderer', () => {
   beforeEach(() =>
@@ -56,7 +54,6 @@ describe('pdfRenderer', () => {
   });
 
   test('rejects if the web view never answers', async () => {
-    jest.useFakeTimers();
     printToFileAsync.mockReturnValue(new Promise(() => {}));
     const rejection = expect(pdfRenderer.renderPdf([PAGE])).rejects.toThrow('did not settle');
     await jest.advanceTimersByTimeAsync(120_000);

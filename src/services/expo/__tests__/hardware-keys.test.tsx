@@ -46,7 +46,6 @@ function setTextFieldFocused(isFocused) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setTextFieldFocused(false);
   if (Platform.OS === 'ios') render(<IosKeyListener />);
   listener.mockClear();

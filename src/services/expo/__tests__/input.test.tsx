@@ -13,7 +13,7 @@ let unsubscribe;
 
 async function emitKeyboardEvent(name, endCoordinates = {}) {
   DeviceEventEmitter.emit(name, { endCoordinates });
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => {
