@@ -1,5 +1,6 @@
-import { writeExchangeItem, writeExchangeModel } from '../test/fixtures/exchange-file';
-import { writeTag, writeTextTag } from '../test/fixtures/native-file';
+import { writeExchangeItem, writeExchangeModel } from '@/test/fixtures/exchange-file';
+import { writeTag, writeTextTag } from '@/test/fixtures/native-file';
+
 import { expectCurrentView, getButton, openFile } from './support/actions';
 import { expect, test } from './support/test';
 

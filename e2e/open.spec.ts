@@ -1,4 +1,5 @@
-import { writeModelWithViews } from '../test/fixtures/library';
+import { writeModelWithViews } from '@/test/fixtures/library';
+
 import { expectCurrentView, getButton, getLabel, openFile, openSample, pickFile } from './support/actions';
 import { expect, test } from './support/test';
 

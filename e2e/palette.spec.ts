@@ -4,7 +4,8 @@ import {
   writeNativeNode,
   writeNativeView,
   writeTag,
-} from '../test/fixtures/native-file';
+} from '@/test/fixtures/native-file';
+
 import { getButton, getCanvas, getLabel, openFile, openSample, waitForCanvas } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -5,7 +5,8 @@ import {
   writeNativeNode,
   writeNativeView,
   writeTag,
-} from '../test/fixtures/native-file';
+} from '@/test/fixtures/native-file';
+
 import { getButton, getLabel, openFile } from './support/actions';
 import { expect, test } from './support/test';
 

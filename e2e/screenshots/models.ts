@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { createArchive } from '../../test/fixtures/archive-file';
+import { createArchive } from '@/test/fixtures/archive-file';
 import {
   writeNativeConnection,
   writeNativeItem,
@@ -9,7 +9,7 @@ import {
   writeNativeView,
   writeTag,
   writeTextTag,
-} from '../../test/fixtures/native-file';
+} from '@/test/fixtures/native-file';
 
 const repeat = (count, createItem) =>
   Array.from({ length: count }, (_, index) => createItem(index)).join('\n');

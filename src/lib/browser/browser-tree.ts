@@ -1,11 +1,11 @@
 import { getDisplayName } from '@/locales/item-names';
 import type { Translator } from '@/locales/translator';
 
+import { memoizeByIdentity } from '../memoize';
 import { ELEMENT_TYPES_BY_LAYER, type ElementType, LAYERS } from '../model/element-types';
-import { memoizeByIdentity } from '../model/memoize';
 import type { Element, Model, View } from '../model/model';
-import { appendToMultimap } from '../model/multimap';
 import { buildViewTree, getNameComparator, type ViewTree } from '../model/view-tree';
+import { appendToMultimap } from '../multimap';
 import { normalizeText } from '../search/normalize-text';
 
 export type BrowserTab = 'views' | 'elements';

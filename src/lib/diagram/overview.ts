@@ -1,5 +1,5 @@
 import { getIntersection, type Rect } from '../geometry';
-import { memoizeByIdentity } from '../model/memoize';
+import { memoizeByIdentity } from '../memoize';
 import { createPolylinePath, createRectPath } from './path';
 import type { PathPrimitive, Scene, SceneNode } from './scene';
 

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../batching';
 import type { DiagramConnection } from '../model/diagram-content';
 import type { ModelWarning } from '../model/model';
-import { appendToMultimap } from '../model/multimap';
+import { appendToMultimap } from '../multimap';
 import type { DraftNode, DraftView, ModelDraft } from './model-draft';
 
 type BrokenReference = Extract<ModelWarning, { kind: 'brokenReference' }>;

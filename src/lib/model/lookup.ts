@@ -1,7 +1,7 @@
+import { memoizeByIdentity } from '../memoize';
+import { appendToMultimap } from '../multimap';
 import type { DiagramConnection, DiagramNode } from './diagram-content';
-import { memoizeByIdentity } from './memoize';
 import type { Concept, Folder, Model, Relationship, View } from './model';
-import { appendToMultimap } from './multimap';
 
 /** The nodes or connections of one view that depict a concept. */
 export interface Occurrence {

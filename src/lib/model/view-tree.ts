@@ -1,8 +1,8 @@
 import type { Language } from '../language';
+import { memoizeByIdentity } from '../memoize';
+import { appendToMultimap } from '../multimap';
 import { findViewsRootId } from './lookup';
-import { memoizeByIdentity } from './memoize';
 import type { Folder, Model, View } from './model';
-import { appendToMultimap } from './multimap';
 
 /** One level of the view browser. Both lists are sorted by name, and `folders` is shown first. */
 export interface ViewTree {

@@ -1,6 +1,6 @@
 import type { Scene, SceneNode } from '../diagram/scene';
+import { memoizeByIdentity } from '../memoize';
 import { findDiagramItem } from '../model/lookup';
-import { memoizeByIdentity } from '../model/memoize';
 import type { Model } from '../model/model';
 import { normalizeText } from './normalize-text';
 import { getNodesInReadingOrder } from './reading-order';

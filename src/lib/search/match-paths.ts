@@ -1,7 +1,7 @@
 import { createRoundedRectPath } from '../diagram/path';
 import type { SceneNode } from '../diagram/scene';
 import { expandRect, intersectsRect, type Rect } from '../geometry';
-import { memoizeByIdentity } from '../model/memoize';
+import { memoizeByIdentity } from '../memoize';
 import { hasArea, toDisjointRects } from './disjoint-rects';
 
 // Paths are SVG path data in diagram coordinates. Only a constant that ends in `_PX` is in screen pixels.

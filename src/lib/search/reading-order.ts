@@ -1,7 +1,7 @@
 import type { Scene, SceneNode } from '../diagram/scene';
 import type { Rect } from '../geometry';
-import { memoizeByIdentity } from '../model/memoize';
-import { appendToMultimap } from '../model/multimap';
+import { memoizeByIdentity } from '../memoize';
+import { appendToMultimap } from '../multimap';
 
 /** Limits the tolerance for tall containers, in diagram pixels. */
 const MAX_ROW_TOLERANCE = 30;

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { orderModel } from '@/lib/properties/__tests__/order-model';
 import { createElement, createModel } from '@/test/fixtures/model-builder';
+import { orderModel } from '@/test/fixtures/order-model';
 import { pressButton, renderWorkspace, WIDE_SIZE } from '@/test/render-app';
 
 // FlashList updates its state in an animation frame, which must not run outside act().

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { orderModel } from '@/lib/properties/__tests__/order-model';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { createElement, createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { orderModel } from '@/test/fixtures/order-model';
 import { pressButton, renderWorkspace } from '@/test/render-app';
 
 let workspace;

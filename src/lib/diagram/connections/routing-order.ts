@@ -1,5 +1,5 @@
 import type { DiagramConnection } from '@/lib/model/diagram-content';
-import { appendToMultimap } from '@/lib/model/multimap';
+import { appendToMultimap } from '@/lib/multimap';
 
 /**
  * Returns `connections` in file order, except that each follows the connections on which it ends.

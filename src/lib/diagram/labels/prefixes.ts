@@ -1,6 +1,6 @@
+import { memoizeByIdentity } from '@/lib/memoize';
 import { RELATIONSHIP_TYPES } from '@/lib/model/element-types';
 import { findDiagramItem, flattenNodes, getConcept } from '@/lib/model/lookup';
-import { memoizeByIdentity } from '@/lib/model/memoize';
 import type { Model, View } from '@/lib/model/model';
 
 import {

@@ -1,7 +1,7 @@
 import { forEachInBatches, type Checkpoint } from '../../batching';
 import type { Language } from '../../language';
 import type { ModelItem, Relationship } from '../../model/model';
-import { appendToMultimap } from '../../model/multimap';
+import { appendToMultimap } from '../../multimap';
 import {
   forEachNode,
   ITEM_BATCH_SIZE,

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { createConnection, createModel } from '@/test/fixtures/model-builder';
+import { orderModel } from '@/test/fixtures/order-model';
 
 import { findLinkedItemId, listSelectableIds } from '../occurrences';
-import { orderModel } from './order-model';
 
 const overview = orderModel.views.get('overview');
 const detail = orderModel.views.get('detail');

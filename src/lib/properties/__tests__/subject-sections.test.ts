@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { createElement, createModel, createRelationship, createView } from '@/test/fixtures/model-builder';
+import { orderModel } from '@/test/fixtures/order-model';
 
 import { resolveSubject } from '../resolve-subject';
 import { flattenSections } from '../rows';
 import { buildSections } from '../subject-sections';
-import { orderModel } from './order-model';
 
 function buildRows(subject, { model = orderModel, viewId = 'overview', expandedSections = [] } = {}): any[] {
   const sections = buildSections(
