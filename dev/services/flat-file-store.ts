@@ -1,7 +1,7 @@
 import type { FileStore } from '@/services/storage';
 
 /** File contents by their full path. */
-export interface FileTable {
+interface FileTable {
   get(path: string): Promise<Uint8Array | undefined>;
   set(path: string, bytes: Uint8Array): Promise<void>;
   delete(paths: string[]): Promise<void>;

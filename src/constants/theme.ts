@@ -57,7 +57,7 @@ const dark: ThemeColors = {
 
 export const Themes = { terracotta, light, dark } as const;
 
-export type ThemeName = keyof typeof Themes;
+type ThemeName = keyof typeof Themes;
 
 /** Colors for marks on a diagram, which has a light background in every theme. */
 export const DiagramColors = {

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
 }
@@ -33,7 +33,7 @@ export function createBufferedEmitter<Value>(): Emitter<Value> {
   };
 }
 
-export interface HandlerStack<Event> {
+interface HandlerStack<Event> {
   subscribe(handler: (event: Event) => boolean): Unsubscribe;
   /** Calls the handlers, latest first, until one returns true. Returns whether one did. */
   dispatch(event: Event): boolean;

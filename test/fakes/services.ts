@@ -37,7 +37,7 @@ function createDefaultFakes() {
   } satisfies Services;
 }
 
-export type FakeServices = ReturnType<typeof createDefaultFakes>;
+type FakeServices = ReturnType<typeof createDefaultFakes>;
 
 /** In-memory services with test controls. To simulate a restart, pass the stores of an earlier set. */
 export function createFakeServices<Overrides extends Partial<Services> = object>(overrides?: Overrides) {

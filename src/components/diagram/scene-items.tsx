@@ -10,7 +10,7 @@ import {
   type SvgTag,
 } from '@/lib/export/svg-elements';
 
-export interface ImageLoadProps {
+interface ImageLoadProps {
   /**
    * Called when an image primitive has loaded. It is not called for an image that fails to decode, nor on
    * Android for one that is already in the bitmap cache, so a caller that waits for it needs a timeout.

@@ -5,7 +5,7 @@ import { createSnippet, joinSnippets, type Snippet } from '@/lib/search/snippet'
 import { getSceneItemTypeName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 
-export interface MatchDescription {
+interface MatchDescription {
   readonly title: Snippet;
   /** The matched ID if there is one, the type and the container. */
   readonly subtitle: Snippet;

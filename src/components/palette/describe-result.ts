@@ -6,7 +6,7 @@ import { createSnippet, joinSnippets, type Snippet } from '@/lib/search/snippet'
 import { getDisplayName, getEndNames, getTypeName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 
-export interface ResultDescription {
+interface ResultDescription {
   readonly title: Snippet;
   /** The matched field with its snippet, and the folder path or type. */
   readonly subtitle: Snippet;

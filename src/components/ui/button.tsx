@@ -15,29 +15,20 @@ const VARIANTS = {
   text: { background: null, foreground: 'accent' },
 } as const satisfies Record<string, { background: ThemeColor | null; foreground: ThemeColor }>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  onPress,
-  variant = 'primary',
-  icon,
-  isDisabled,
-  style,
-}: ButtonProps): ReactNode {
+export function Button({ label, onPress, variant = 'primary', icon, style }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       feedback={background ? 'fade' : 'tint'}
       onPress={onPress}
       style={[styles.button, background && [styles.filled, { backgroundColor: colors[background] }], style]}

@@ -7,7 +7,7 @@ import { useTheme } from '@/store/theme-store';
 import { AppText } from './app-text';
 import { Touchable, type TouchableProps } from './touchable';
 
-export interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'children' | 'feedback'> {
+interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'children' | 'feedback'> {
   /** A string, or nested text such as a highlighted match. */
   title: ReactNode;
   subtitle?: ReactNode;

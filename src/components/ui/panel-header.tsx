@@ -16,8 +16,6 @@ interface PanelHeaderProps {
   leading?: ReactNode;
   /** Makes the title a button that opens the details of what it names. */
   titleAction?: { label: string; onPress: () => void };
-  /** Controls before the close button. */
-  trailing?: ReactNode;
   /** The header has no close button without it. */
   onClose?: () => void;
 }
@@ -32,7 +30,6 @@ export function PanelHeader({
   subtitle,
   subtitleIcon,
   leading,
-  trailing,
   titleAction,
   onClose,
 }: PanelHeaderProps): ReactNode {
@@ -82,7 +79,6 @@ export function PanelHeader({
       ) : (
         <View style={styles.summary}>{summary}</View>
       )}
-      {trailing}
       {onClose && <IconButton variant="tile" icon="x" label={t('common.close')} onPress={onClose} />}
     </View>
   );

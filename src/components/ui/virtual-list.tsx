@@ -14,7 +14,7 @@ export interface ScrollPosition {
   readonly offset: number;
 }
 
-interface VirtualListProps<Item> extends FlashListProps<Item> {
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onLoad' | 'onScroll'> {
   ref?: RefObject<FlashListRef<Item> | null>;
   /** Called on mount only. Requires `keyExtractor`. */
   getInitialPosition?: () => ScrollPosition | undefined;
@@ -39,8 +39,6 @@ export function VirtualList<Item>({
   getInitialPosition,
   onPositionChange,
   onReady,
-  onLoad,
-  onScroll,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
@@ -69,15 +67,11 @@ export function VirtualList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         initialScrollIndex={isLoaded ? undefined : initialScroll?.index}
-        onLoad={(info) => {
-          setIsLoaded(true);
-          onLoad?.(info);
-        }}
-        onScroll={(event) => {
+        onLoad={() => setIsLoaded(true)}
+        onScroll={() => {
           const list = onPositionChange && listRef.current;
           const position = list && getScrollPosition(list, list.getFirstVisibleIndex());
           if (position) onPositionChange(position);
-          onScroll?.(event);
         }}
         {...listProps}
       />

@@ -2,10 +2,10 @@ import type { ModelWarning } from '@/lib/model/model';
 
 export type WarningKind = ModelWarning['kind'];
 
-export type WarningRow =
+type WarningRow =
   { readonly kind: 'header'; readonly section: WarningKind; readonly count: number } | ModelWarning;
 
-export interface WarningSummary {
+interface WarningSummary {
   readonly kind: 'brokenReference' | 'unknownType' | 'largeModel';
   readonly count: number;
 }

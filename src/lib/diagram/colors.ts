@@ -4,7 +4,7 @@ import { LAYER_BY_ELEMENT_TYPE, type ElementType, type Layer } from '@/lib/model
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
 
-export const LAYER_FILL_COLORS: Readonly<Record<Layer, HexColor>> = {
+const LAYER_FILL_COLORS: Readonly<Record<Layer, HexColor>> = {
   strategy: '#f5deaa',
   business: '#ffffb5',
   application: '#b5ffff',

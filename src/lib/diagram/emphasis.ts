@@ -1,7 +1,7 @@
 import type { PathPrimitive, Scene, SceneConnection, SceneItem } from './scene';
 
 /** The selection's connections, redrawn thicker. Paths of one style are merged, so a hub needs few elements. */
-export interface Emphasis {
+interface Emphasis {
   /** The path data of all lines without their ends, for the halo. */
   readonly trackData: string;
   readonly lines: readonly PathPrimitive[];

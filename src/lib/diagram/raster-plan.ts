@@ -17,7 +17,7 @@ export interface DetailPlan extends Raster {
 }
 
 /** Every SVG element is a native view. With the overview, minimap and highlights the total stays below 1,500. */
-export const ELEMENT_BUDGET = 1300;
+const ELEMENT_BUDGET = 1300;
 /** Below this zoom, default text is about 5 px high. */
 const MIN_LEGIBLE_ZOOM = 0.45;
 /** 32 MB at four bytes per pixel. Android crashes near 100 MB per bitmap. */

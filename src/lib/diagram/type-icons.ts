@@ -4,7 +4,7 @@ import { ELEMENT_NOTATIONS } from './nodes/element-notations';
 import { drawCenteredIcon } from './nodes/icon';
 import type { PathPrimitive } from './scene';
 
-export interface TypeIcon {
+interface TypeIcon {
   /** The icon in black, centered in a box of `TYPE_ICON_SIZE` at the origin. */
   readonly primitives: PathPrimitive[];
   /** The color of a tile behind the icon. */

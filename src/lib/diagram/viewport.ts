@@ -12,8 +12,8 @@ export interface CanvasFrame {
   readonly visibleRect: Rect;
 }
 
-export const MIN_ZOOM = 0.1;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.1;
+const MAX_ZOOM = 8;
 const MAX_FIT_ZOOM = 1.5;
 const FIT_MARGIN_PX = 8;
 const REVEAL_MARGIN_PX = 16;

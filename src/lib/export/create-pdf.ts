@@ -9,7 +9,7 @@ const MIN_BATCH_COUNT = 6;
 /** A batch ends once its markup has this many characters, which bounds the web view's memory. */
 const MAX_BATCH_LENGTH = 2_000_000;
 
-export interface PdfOptions {
+interface PdfOptions {
   readonly title: string;
   readonly pageCount: number;
   /** Called once per page, in order, so that only one batch of pages is in memory. */

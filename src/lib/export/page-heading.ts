@@ -10,7 +10,7 @@ export interface PageHeading {
   readonly pageLabel: string;
 }
 
-export interface HeadingLayout {
+interface HeadingLayout {
   readonly texts: readonly TextPrimitive[];
   /** The y coordinate of the heading's lower edge. */
   readonly bottom: number;

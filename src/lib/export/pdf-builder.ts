@@ -10,7 +10,7 @@ import type { PrintPage } from './print-page';
 const PRODUCER = 'Loggia';
 const OBJECTS_PER_TICK = 200;
 
-export interface PdfBuilder {
+interface PdfBuilder {
   /** `renderedPdf` has one sheet of `getPaperSize(pages)` for each of `pages`. */
   appendPages(renderedPdf: Uint8Array, pages: readonly PrintPage[]): Promise<void>;
   save(): Promise<Uint8Array>;

@@ -4,9 +4,9 @@ export const PNG_SCALES = [1, 2, 3] as const;
 
 export type PngScale = (typeof PNG_SCALES)[number];
 
-export const MAX_PNG_SIDE = 16_384;
+const MAX_PNG_SIDE = 16_384;
 /** 96 MB at 4 bytes per pixel. Android refuses to draw a bitmap of more than 100 MB. */
-export const MAX_PNG_PIXELS = 24_000_000;
+const MAX_PNG_PIXELS = 24_000_000;
 
 /** `width` and `height` are whole pixels. */
 export interface PngSize extends Size {

@@ -18,7 +18,7 @@ export interface PrintPage {
   readonly fontFaces: readonly FontFace[];
 }
 
-export interface PaperPageOptions {
+interface PaperPageOptions {
   readonly heading?: PageHeading;
   /** Shown in place of a view without shapes. */
   readonly emptyMessage: string;

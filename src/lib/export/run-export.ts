@@ -12,7 +12,7 @@ export type ExportStatus =
   | { readonly phase: 'succeeded' | 'cancelled' | 'failed' }
   | { readonly phase: 'sharingUnavailable'; readonly path: string };
 
-export interface ExportContext extends Pick<ExportServices, 'pdfRenderer' | 'fileSharer' | 'printer'> {
+interface ExportContext extends Pick<ExportServices, 'pdfRenderer' | 'fileSharer' | 'printer'> {
   readonly cacheStore: FileStore;
   readonly capturePng: (job: PngJob) => Promise<Uint8Array>;
   readonly signal: AbortSignal;

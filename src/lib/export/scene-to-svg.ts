@@ -2,7 +2,7 @@ import type { Scene, TextPrimitive } from '@/lib/diagram/scene';
 import { createSvgElements, getViewBox, type SvgAttributes, type SvgElement } from './svg-elements';
 import { escapeXml, formatElement } from './svg-markup';
 
-export interface SvgOptions {
+interface SvgOptions {
   /** Starts every ID. Several SVGs in one HTML document each need their own. */
   readonly idPrefix?: string;
 }

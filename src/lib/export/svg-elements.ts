@@ -23,7 +23,7 @@ export interface SvgElement {
   readonly children?: readonly SvgElement[] | string;
 }
 
-export interface SvgElementOptions {
+interface SvgElementOptions {
   /** Starts every ID. It must be unique in the document. */
   readonly idPrefix: string;
   readonly getFontAttributes: (text: TextPrimitive) => SvgAttributes;

@@ -2,7 +2,7 @@ const PREFERRED_CARD_WIDTH = 200;
 /** A narrow window gets two columns for as long as each is this wide. */
 const MIN_CARD_WIDTH = 136;
 
-export interface CardGrid {
+interface CardGrid {
   readonly columnCount: number;
   readonly cardWidth: number;
 }

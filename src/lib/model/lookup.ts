@@ -4,7 +4,7 @@ import type { DiagramConnection, DiagramNode } from './diagram-content';
 import type { Concept, Folder, Model, Relationship, View } from './model';
 
 /** The nodes or connections of one view that depict a concept. */
-export interface Occurrence {
+interface Occurrence {
   readonly viewId: string;
   readonly itemIds: string[];
 }

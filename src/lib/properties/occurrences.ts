@@ -37,7 +37,7 @@ export function findLinkedItemId(
   return itemId === undefined ? undefined : getSelectableId(getScene(model, view), view, itemId);
 }
 
-export function findConnection(view: View, itemId: string): DiagramConnection | undefined {
+function findConnection(view: View, itemId: string): DiagramConnection | undefined {
   const item = findDiagramItem(view, itemId);
   return item && 'sourceId' in item ? item : undefined;
 }

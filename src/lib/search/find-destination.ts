@@ -2,7 +2,7 @@ import { getOccurrences } from '../model/lookup';
 import type { Model } from '../model/model';
 import { listSelectableIds } from '../properties/occurrences';
 
-export interface Destination {
+interface Destination {
   readonly viewId: string;
   readonly itemId: string;
 }

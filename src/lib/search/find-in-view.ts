@@ -32,7 +32,7 @@ const getIndexCache = memoizeByIdentity((model: Model) =>
   memoizeByIdentity((scene: Scene) => buildFindIndex(model, scene)),
 );
 
-export function getFindIndex(model: Model, scene: Scene): FindIndex {
+function getFindIndex(model: Model, scene: Scene): FindIndex {
   return getIndexCache(model)(scene);
 }
 

@@ -10,7 +10,7 @@ export interface Badge extends Point {
   readonly height: number;
 }
 
-export interface BadgeLayout {
+interface BadgeLayout {
   readonly currentBadge: Badge | null;
   readonly otherBadges: readonly Badge[];
 }

@@ -6,7 +6,7 @@ import { hasArea, toDisjointRects } from './disjoint-rects';
 
 // Paths are SVG path data in diagram coordinates. Only a constant that ends in `_PX` is in screen pixels.
 
-export interface MatchPaths {
+interface MatchPaths {
   /** With the even-odd fill rule, it covers the view except for the matches. */
   readonly dimmingData: string;
   readonly outlineData: string;

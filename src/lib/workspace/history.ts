@@ -3,7 +3,7 @@ export interface History<Entry> {
   readonly index: number;
 }
 
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
 export function createHistory<Entry>(entry: Entry): History<Entry> {
   return { entries: [entry], index: 0 };

@@ -5,7 +5,6 @@ import { buildScene } from '@/lib/diagram/build-scene';
 import { countPrimitiveElements } from '@/lib/export/svg-elements';
 import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
 
-import { SceneImage } from '../scene-image';
 import { Primitives, SceneItems } from '../scene-items';
 
 const IMAGE = { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width: 20, height: 10 };
@@ -14,10 +13,10 @@ function createScene(overrides) {
   return buildScene(createModel({ images: { logo: IMAGE } }), createView({ nodes: [createNode(overrides)] }));
 }
 
-function renderInSvg(items) {
+function renderInSvg(items, onImageLoad?) {
   return (
     <Svg>
-      <SceneItems items={items} />
+      <SceneItems items={items} onImageLoad={onImageLoad} />
     </Svg>
   );
 }
@@ -61,6 +60,15 @@ describe('SceneItems', () => {
     expect(getNativeViews('RNSVGPath').map((view) => view.props.fill.brushRef)).toEqual(ids);
   });
 
+  it('stretches an image and reports its load', () => {
+    const onImageLoad = jest.fn();
+    render(renderInSvg(createScene({ kind: 'image', imagePath: 'logo' }).nodes, onImageLoad));
+    const [image] = getNativeViews('RNSVGImage');
+    fireEvent(image, 'load');
+    expect(image.props).toMatchObject({ align: 'none', width: 120, height: 55 });
+    expect(onImageLoad).toHaveBeenCalledTimes(1);
+  });
+
   it('does not render an item again when the list changes', () => {
     const { nodes } = createScene({});
     render(renderInSvg(nodes));
@@ -81,33 +89,5 @@ describe('Primitives', () => {
     const dashedPath = screen.UNSAFE_getByType(Path).instance;
     screen.rerender(renderLine(undefined));
     expect(screen.UNSAFE_getByType(Path).instance === dashedPath).toBe(false);
-  });
-});
-
-describe('SceneImage', () => {
-  it('fits the bounds of the scene into its box', () => {
-    render(<SceneImage scene={createScene({})} width={80} height={60} />);
-    expect(getNativeViews('RNSVGSvgView')[0].props).toMatchObject({
-      bbWidth: 80,
-      minX: -20,
-      vbWidth: 160,
-      vbHeight: 95,
-    });
-  });
-
-  it('stretches an image and reports its load', () => {
-    const onImageLoad = jest.fn();
-    render(
-      <SceneImage
-        scene={createScene({ kind: 'image', imagePath: 'logo' })}
-        width={80}
-        height={60}
-        onImageLoad={onImageLoad}
-      />,
-    );
-    const [image] = getNativeViews('RNSVGImage');
-    fireEvent(image, 'load');
-    expect(image.props).toMatchObject({ align: 'none', width: 120, height: 55 });
-    expect(onImageLoad).toHaveBeenCalledTimes(1);
   });
 });

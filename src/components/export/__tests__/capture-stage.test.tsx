@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Image as SvgImage } from 'react-native-svg';
+import Svg, { Image as SvgImage } from 'react-native-svg';
 
 import { buildScene } from '@/lib/diagram/build-scene';
 import { createPng } from '@/test/fixtures/archive-file';
@@ -31,6 +31,11 @@ test('lays out one device pixel per pixel of the PNG, on white', () => {
     height: 142.5,
     backgroundColor: '#FFFFFF',
   });
+});
+
+test('draws the bounds of the scene', () => {
+  renderStage([createNode()]);
+  expect(screen.UNSAFE_getByType(Svg).props.viewBox).toBe('-20 -20 160 95');
 });
 
 test('is ready only after every image has loaded', () => {

@@ -10,7 +10,7 @@ const END_DISTANCE = 14;
 /** The distance of an end label from the line. */
 const END_GAP = 4;
 
-export interface Route {
+interface Route {
   readonly points: readonly Point[];
   readonly sourceBounds: Rect;
   readonly targetBounds: Rect;
@@ -51,7 +51,7 @@ function getEndLabelOrigin(anchor: Point, next: Point, shape: Rect, size: Size):
 }
 
 /** Returns the box that a label of `size` takes on `route`. */
-export function getLabelBox(connection: DiagramConnection, route: Route, size: Size): Rect {
+function getLabelBox(connection: DiagramConnection, route: Route, size: Size): Rect {
   const { points, sourceBounds, targetBounds } = route;
   const lastIndex = points.length - 1;
   switch (connection.labelAnchor) {

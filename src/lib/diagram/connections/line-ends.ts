@@ -81,7 +81,7 @@ export function createLineEnds(style: LineStyle, points: readonly Point[], scale
   return ends;
 }
 
-export interface LineStroke {
+interface LineStroke {
   readonly color: string;
   readonly width: number;
   readonly dashArray?: readonly number[];

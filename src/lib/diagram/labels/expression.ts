@@ -1,5 +1,5 @@
 /** Returns the value of `$prefix{token}`, or `null` if the token stays literal text. `prefix` can be empty. */
-export type TokenResolver = (prefix: string, token: string) => string | null;
+type TokenResolver = (prefix: string, token: string) => string | null;
 
 const MAX_PASS_COUNT = 9;
 /** Counted over all passes. */

@@ -8,7 +8,7 @@ import { type DiagramItem, getItemConcept } from './subject';
 import { readToken } from './tokens';
 
 /** Gives the displayed text before wrapping. An expression that does not converge gives the plain name. */
-export interface LabelResolver {
+interface LabelResolver {
   getNodeLabel(node: DiagramNode): string;
   getConnectionLabel(connection: DiagramConnection): string;
 }

@@ -14,7 +14,7 @@ import {
 } from './subject';
 
 /** Returns what `prefix` refers to from `item`, or `undefined` if there is no such object. */
-export type PrefixResolver = (item: DiagramItem, prefix: string) => Subject | undefined;
+type PrefixResolver = (item: DiagramItem, prefix: string) => Subject | undefined;
 
 interface Link {
   readonly kind: string;

@@ -10,7 +10,7 @@ import { drawNode, type PositionedNode } from './draw-node';
 import { getElementType, getNodeAppearance } from './node-appearance';
 import { resolveNodeSizes, type SizedNode } from './node-bounds';
 
-export interface BuiltNodes {
+interface BuiltNodes {
   /** In paint order. */
   readonly nodes: readonly SceneNode[];
   readonly anchorNodes: ReadonlyMap<string, AnchorNode>;

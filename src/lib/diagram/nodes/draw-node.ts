@@ -21,7 +21,7 @@ export interface PositionedNode {
   readonly visibleBounds: Rect;
 }
 
-export interface NodeDrawing {
+interface NodeDrawing {
   readonly primitives: readonly Primitive[];
   readonly labelBounds: Rect | null;
 }

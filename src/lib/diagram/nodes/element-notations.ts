@@ -8,7 +8,7 @@ import { ICONS } from './icons';
 import { OBJECT_FIGURES } from './object-figures';
 import { STRETCHED_FIGURES } from './stretched-figures';
 
-export interface ElementNotation {
+interface ElementNotation {
   readonly figure: Figure;
   readonly icon: Icon;
   /** Absent if the type has one figure, and for Grouping, whose tab depends on its label. */

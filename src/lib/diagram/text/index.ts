@@ -1,3 +1,3 @@
-export { layoutText, measureTextBlock, type TextLayout, type TextLayoutOptions } from './layout-text';
+export { layoutText, measureTextBlock, type TextLayout } from './layout-text';
 export { getLineHeight, measureText } from './measure-text';
 export { getTextStyle, type TextStyle } from './text-style';

@@ -5,7 +5,7 @@ import { getAscent, getLineHeight } from './measure-text';
 import type { TextStyle } from './text-style';
 import { wrapText, type MeasuredLine } from './wrap-text';
 
-export interface TextLayoutOptions {
+interface TextLayoutOptions {
   readonly alignment: TextAlignment;
   readonly position: TextPosition;
   /**

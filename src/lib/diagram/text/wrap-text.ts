@@ -8,7 +8,7 @@ export interface MeasuredLine {
   readonly width: number;
 }
 
-export interface WrapOptions {
+interface WrapOptions {
   readonly maxWidth: number;
   readonly maxLineCount: number;
   /** Whether a word wider than `maxWidth` is split between characters. */

@@ -3,7 +3,7 @@ import type { ReadImageEntry } from '../images';
 import { MAX_FILE_BYTES, ModelReadError } from '../read-error';
 import { extractZipEntry, listZipEntries, type ZipEntry } from './zip-file';
 
-export interface ModelArchive {
+interface ModelArchive {
   readonly readModelEntry: () => Promise<Uint8Array>;
   readonly readImageEntry: ReadImageEntry;
 }
