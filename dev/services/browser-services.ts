@@ -8,13 +8,14 @@ import { assetReader, createFileStore, keyValueStore } from './storage';
 import { clipboard, createAppLocale, createScreenReader, keepAwake, systemUi } from './system';
 
 export function createBrowserServices(): Services {
+  const cacheStore = createFileStore('loggia-cache');
   return {
-    ...createExportServices(),
+    ...createExportServices(cacheStore),
     appVersion: appConfig.expo.version,
     filePicker,
     incomingFiles: createIncomingFiles(),
     documentStore: createFileStore('loggia-documents'),
-    cacheStore: createFileStore('loggia-cache'),
+    cacheStore,
     keyValueStore,
     assetReader,
     hardwareKeys: createHardwareKeys(),

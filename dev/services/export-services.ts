@@ -2,11 +2,12 @@ import { DiagramFontAssets, getDiagramFontFamily } from '@/constants/diagram-fon
 import { FONT_FACES } from '@/lib/export/font-faces';
 import type { ReadFont } from '@/lib/export/print-html';
 import type { ExportServices } from '@/services/export';
+import type { FileStore } from '@/services/storage';
 
 import { createImageCapturer } from './image-capturer';
 import { createPdfRenderer } from './pdf-renderer';
 import { createPrinter } from './printer';
-import { assetReader, createFileStore } from './storage';
+import { assetReader } from './storage';
 
 const MIME_TYPES = { png: 'image/png', pdf: 'application/pdf' } as const;
 
@@ -21,9 +22,8 @@ function preloadFonts(): ReadFont {
   return (face) => fonts.get(face)!;
 }
 
-export function createExportServices(): ExportServices {
+export function createExportServices(cacheStore: FileStore): ExportServices {
   const readFont = preloadFonts();
-  const cacheStore = createFileStore('loggia-cache');
 
   return {
     imageCapturer: createImageCapturer(readFont),

@@ -45,9 +45,9 @@ test('errors while opening', async ({ page, capture }, testInfo) => {
 
 test('a missing copy', async ({ page, capture }) => {
   await openSample(page);
-  await page.evaluate(() =>
-    ['loggia-documents', 'loggia-cache'].forEach((name) => indexedDB.deleteDatabase(name)),
-  );
+  await page.evaluate(async () => {
+    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
+  });
   await page.goto('/');
   await getButton(page, /^Harbor Books,/).click();
   await capture('open-missing-copy');

@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { DurationMs } from '@/constants/theme';
+import { MOVE_TIMING } from '@/constants/animation';
 import { isSameViewport, type Viewport } from '@/lib/diagram/viewport';
 import { useWorkspaceActions } from '@/store/workspace-store';
-
-const MOVE_TIMING = { duration: DurationMs.move, easing: Easing.out(Easing.cubic) };
 
 interface LiveViewport {
   /** Changes on the UI thread during gestures and animations, without a React render. */

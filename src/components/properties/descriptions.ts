@@ -2,6 +2,8 @@ import type { SceneItem } from '@/lib/diagram/scene';
 import { getConcept } from '@/lib/model/lookup';
 import type { Concept, Model, Relationship } from '@/lib/model/model';
 import type { Direction } from '@/lib/properties/rows';
+import { collapseWhitespace } from '@/lib/search/normalize-text';
+import { joinSnippets } from '@/lib/search/snippet';
 import { getDisplayName, getEndNames, getSceneItemTypeName } from '@/locales/item-names';
 import type { Translate } from '@/locales/translator';
 
@@ -11,7 +13,7 @@ export const DIRECTION_ARROWS = { outgoing: '→', incoming: '←' } as const;
 
 /** Joins the non-empty `parts` into one subtitle. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return joinSnippets(parts).text;
 }
 
 /** Returns a phrase such as "Flows to" or "Read by". */
@@ -33,6 +35,6 @@ export function getConceptName(model: Model, concept: Concept, t: Translate): st
 /** Returns the label on one line, or else the name of the depicted concept, or else the type. */
 export function getSceneItemName(model: Model, item: SceneItem, t: Translate): string {
   const concept = item.refId === null ? undefined : getConcept(model, item.refId);
-  const label = item.label.slice(0, MAX_ITEM_NAME_LENGTH).replace(/\s+/g, ' ').trim();
+  const label = collapseWhitespace(item.label.slice(0, MAX_ITEM_NAME_LENGTH));
   return label || (concept ? getConceptName(model, concept, t) : getSceneItemTypeName(model, item, t));
 }

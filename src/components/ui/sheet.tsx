@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DurationMs, Sizes, Spacing } from '@/constants/theme';
+import { MOVE_TIMING } from '@/constants/animation';
+import { Sizes, Spacing } from '@/constants/theme';
 import { useDismiss } from '@/hooks/use-dismiss';
 import { useKeyboardHeight } from '@/store/keyboard-store';
 import { useTranslator } from '@/store/language-store';
@@ -24,7 +25,6 @@ const ENTRY_OFFSET = 48;
 const CLOSE_DISTANCE = 96;
 /** A released sheet behaves as if the drag went on at its final speed for this long. */
 const PROJECTION_SECONDS = 0.12;
-const TIMING = { duration: DurationMs.move, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps extends PanelProps {
   /** A `half` sheet has no backdrop and can be dragged to full height. The others are modal. */
@@ -59,7 +59,7 @@ export function Sheet({
   const maxLift = fullHeight - minHeight;
   // The distance of the top edge above its lowest resting position. A negative value slides the sheet down.
   const lift = useSharedValue(-ENTRY_OFFSET);
-  useEffect(() => lift.set(withTiming(isExpanded ? maxLift : 0, TIMING)), [lift, isExpanded, maxLift]);
+  useEffect(() => lift.set(withTiming(isExpanded ? maxLift : 0, MOVE_TIMING)), [lift, isExpanded, maxLift]);
 
   const drag = Gesture.Pan()
     .activeOffsetY([-8, 8])
@@ -71,7 +71,7 @@ export function Sheet({
         scheduleOnRN(onClose);
         return;
       }
-      lift.set(withTiming(shouldExpand ? maxLift : 0, TIMING));
+      lift.set(withTiming(shouldExpand ? maxLift : 0, MOVE_TIMING));
       scheduleOnRN(setIsExpanded, shouldExpand);
     });
 

@@ -1,4 +1,5 @@
 import { expandRect, getUnion, type Rect } from '@/lib/geometry';
+import { memoizeByIdentity } from '@/lib/memoize';
 import type { Model, View } from '@/lib/model/model';
 import { buildConnections } from './connections/build-connections';
 import { buildNodes } from './nodes/build-nodes';
@@ -9,7 +10,7 @@ const EMPTY_VIEW_BOUNDS: Rect = { x: 0, y: 0, width: 400, height: 300 };
 const MAX_CACHED_SCENE_COUNT = 8;
 
 /** Each map is ordered from the least to the most recently used scene. */
-const sceneCaches = new WeakMap<Model, Map<View, Scene>>();
+const getSceneCache = memoizeByIdentity((_model: Model) => new Map<View, Scene>());
 
 /** The bounds are whole pixels, so that 1 px outlines are sharp in an exported picture. */
 function getSceneBounds(items: readonly SceneItem[]): Rect {
@@ -37,8 +38,7 @@ export function buildScene(model: Model, view: View): Scene {
 
 /** Like `buildScene`, but returns the same object while `view` is among the last few requested for `model`. */
 export function getScene(model: Model, view: View): Scene {
-  const cache = sceneCaches.get(model) ?? new Map<View, Scene>();
-  sceneCaches.set(model, cache);
+  const cache = getSceneCache(model);
   const scene = cache.get(view) ?? buildScene(model, view);
   cache.delete(view);
   cache.set(view, scene);

@@ -1,9 +1,9 @@
 import { getIntersection, type Rect } from '../geometry';
 import { memoizeByIdentity } from '../memoize';
+import { BLACK } from './colors';
 import { createPolylinePath, createRectPath } from './path';
 import type { PathPrimitive, Scene, SceneNode } from './scene';
 
-const INK = '#000000';
 const MAX_TEXT_BAR_COUNT = 3;
 
 interface NodeGroup {
@@ -19,15 +19,15 @@ export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] =
     kind: 'path',
     data,
     fill,
-    stroke: INK,
+    stroke: BLACK,
     strokeOpacity: 0.3,
   }));
   const textBars = scene.nodes.flatMap(getTextBars).map(createRectPath).join('');
   const lines = scene.connections.map(({ points }) => createPolylinePath(points)).join('');
   const paths: PathPrimitive[] = [
     ...boxes,
-    { kind: 'path', data: textBars, fill: INK, fillOpacity: 0.2 },
-    { kind: 'path', data: lines, stroke: INK, strokeOpacity: 0.7 },
+    { kind: 'path', data: textBars, fill: BLACK, fillOpacity: 0.2 },
+    { kind: 'path', data: lines, stroke: BLACK, strokeOpacity: 0.7 },
   ];
   return paths.filter(({ data }) => data !== '');
 });

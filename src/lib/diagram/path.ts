@@ -11,7 +11,7 @@ export function roundCoordinate(value: number): number {
 }
 
 export function formatPoint(x: number, y: number): string {
-  return `${Math.round(x * 100) / 100},${Math.round(y * 100) / 100}`;
+  return `${roundCoordinate(x)},${roundCoordinate(y)}`;
 }
 
 export function createLinePath(x1: number, y1: number, x2: number, y2: number): string {

@@ -1,9 +1,6 @@
 import { clamp } from '../geometry';
+import { DEFAULT_FONT_SIZE, MAX_COORDINATE } from '../model/diagram-content';
 
-/** The limit of coordinates and sizes, in diagram pixels. */
-export const MAX_COORDINATE = 1_000_000;
-
-const DEFAULT_FONT_SIZE = 12;
 const MAX_FONT_SIZE = 400;
 const MAX_LINE_WIDTH = 20;
 const PIXELS_PER_POINT = 96 / 72;

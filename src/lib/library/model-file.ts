@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { countBrokenReferences } from '../model/lookup';
 import type { Model } from '../model/model';
+import { collapseWhitespace } from '../search/normalize-text';
 
 export const SCHEMA_VERSION = 1;
 
@@ -50,7 +51,7 @@ export function parseModelFile(id: string, storedText: string): ModelFile {
 
 /** Returns the model's name, or the file's if `modelName` is empty or a modeling tool's default. */
 export function getDisplayName(modelName: string, fileName: string): string {
-  const name = modelName.replace(/\s+/g, ' ').trim();
+  const name = collapseWhitespace(modelName);
   return DEFAULT_MODEL_NAME.test(name) ? fileName.replace(MODEL_FILE_EXTENSION, '$1') || name : name;
 }
 

@@ -3,12 +3,16 @@ import type { Property } from './model';
 
 // An optional field is absent when the file leaves it at its default. The scene builder applies the defaults.
 
+/** The limit of coordinates and sizes, in diagram pixels. It keeps numbers in decimal notation. */
+export const MAX_COORDINATE = 1_000_000;
+export const DEFAULT_FONT_SIZE = 12;
+
 /** A color in the form `#rrggbb`. The reader drops every other syntax. */
 export type HexColor = string;
 export type TextAlignment = 'left' | 'center' | 'right';
 export type TextPosition = 'top' | 'middle' | 'bottom';
 
-interface DiagramItem {
+interface DiagramItemFields {
   readonly id: string;
   /** The item's own text: a group's name, a note's content, a plain connection's name. */
   readonly label?: string;
@@ -18,7 +22,7 @@ interface DiagramItem {
   readonly lineColor?: HexColor;
   readonly lineWidth?: number;
   readonly fontColor?: HexColor;
-  /** In diagram pixels. Default 12. */
+  /** In diagram pixels. Default `DEFAULT_FONT_SIZE`. */
   readonly fontSize?: number;
   readonly isBold?: boolean;
   readonly isItalic?: boolean;
@@ -49,7 +53,7 @@ export interface LegendOptions {
   readonly sortOrder: 'name' | 'layer';
 }
 
-export interface DiagramNode extends DiagramItem {
+export interface DiagramNode extends DiagramItemFields {
   readonly kind: NodeKind;
   /** The element's ID for kind `element`, the target view's ID for kind `viewRef`. */
   readonly refId: string | null;
@@ -93,7 +97,7 @@ export type Bendpoint =
 
 export type PlainLineEnd = 'filled' | 'hollow' | 'open';
 
-export interface DiagramConnection extends DiagramItem {
+export interface DiagramConnection extends DiagramItemFields {
   /** `null` for a plain connection. */
   readonly relationshipId: string | null;
   /** The ID of a node or of another connection in the same view. */
@@ -111,3 +115,8 @@ export interface DiagramConnection extends DiagramItem {
   readonly sourceEnd?: PlainLineEnd;
   readonly targetEnd?: PlainLineEnd;
 }
+
+export type DiagramItem = DiagramNode | DiagramConnection;
+
+/** The kinds of node whose `label` is running text rather than a name. */
+export const BODY_TEXT_KINDS: readonly NodeKind[] = ['note', 'sketchSticky', 'canvasBlock', 'canvasSticky'];

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '../memoize';
 import { appendToMultimap } from '../multimap';
-import type { DiagramConnection, DiagramNode } from './diagram-content';
+import type { DiagramItem, DiagramNode } from './diagram-content';
 import type { Concept, Folder, Model, Relationship, View } from './model';
 
 /** The nodes or connections of one view that depict a concept. */
@@ -68,7 +68,7 @@ export function countBrokenReferences(model: Model): number {
   return model.warnings.filter((warning) => warning.kind === 'brokenReference').length;
 }
 
-export function findDiagramItem(view: View, itemId: string): DiagramNode | DiagramConnection | undefined {
+export function findDiagramItem(view: View, itemId: string): DiagramItem | undefined {
   return getDiagramItemIndex(view).get(itemId);
 }
 

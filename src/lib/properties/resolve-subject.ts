@@ -1,6 +1,6 @@
 import { getScene } from '../diagram/build-scene';
 import type { SceneItem } from '../diagram/scene';
-import type { DiagramConnection, DiagramNode, NodeKind } from '../model/diagram-content';
+import { BODY_TEXT_KINDS, type DiagramItem } from '../model/diagram-content';
 import { findDiagramItem, getConcept } from '../model/lookup';
 import type { Concept, Model, View } from '../model/model';
 import type { Subject } from '../workspace/workspace-state';
@@ -11,12 +11,10 @@ export interface DiagramItemSubject {
   readonly kind: 'item';
   readonly view: View;
   readonly sceneItem: SceneItem;
-  readonly diagramItem: DiagramNode | DiagramConnection;
+  readonly diagramItem: DiagramItem;
 }
 
 export type ResolvedSubject = { readonly kind: 'model' } | View | Concept | DiagramItemSubject;
-
-const BODY_TEXT_KINDS: readonly NodeKind[] = ['note', 'sketchSticky', 'canvasSticky', 'canvasBlock'];
 
 export function resolveSubject(model: Model, subject: Subject): ResolvedSubject | undefined {
   switch (subject.kind) {

@@ -32,10 +32,6 @@ const getIndexCache = memoizeByIdentity((model: Model) =>
   memoizeByIdentity((scene: Scene) => buildFindIndex(model, scene)),
 );
 
-function getFindIndex(model: Model, scene: Scene): FindIndex {
-  return getIndexCache(model)(scene);
-}
-
 /** Returns the name of the element or referenced view, or else the node's own text. It can be empty. */
 export function getNodeName(model: Model, viewId: string, node: SceneNode): string {
   if (node.refId !== null) {
@@ -91,7 +87,7 @@ const getLastSearch = memoizeByIdentity((_index: FindIndex) => ({ query: '', mat
 
 /** `findMatches` for a scene. A keystroke needs the result in its handler and its render, so the last is kept. */
 export function getMatches(model: Model, scene: Scene, query: string): readonly FindMatch[] {
-  const index = getFindIndex(model, scene);
+  const index = getIndexCache(model)(scene);
   const lastSearch = getLastSearch(index);
   if (lastSearch.query !== query) Object.assign(lastSearch, { query, matches: findMatches(index, query) });
   return lastSearch.matches;

@@ -10,6 +10,8 @@ export interface AnchorShape {
   readonly fixedAnchor?: Point;
 }
 
+export const NO_CORNER_RADIUS: Size = { width: 0, height: 0 };
+
 /** A reference point this close to the center of the other end counts as no bendpoint. */
 const CENTER_TOLERANCE = 2;
 

@@ -5,7 +5,7 @@ import type { Model, View } from '@/lib/model/model';
 import { createLabelResolver } from '../labels/label-resolver';
 import type { Primitive, SceneConnection } from '../scene';
 import { getTextStyle, type TextLayout } from '../text';
-import type { AnchorShape } from './anchors';
+import { type AnchorShape, NO_CORNER_RADIUS } from './anchors';
 import { getMiddlePoint, layoutLabel } from './connection-label';
 import { findJumps, JUMP_RADIUS, type JumpDistances } from './crossings';
 import { createLineEnds, createLinePrimitives, type LineEnd } from './line-ends';
@@ -40,7 +40,6 @@ interface ConnectionLayout {
   readonly bounds: Rect;
 }
 
-const NO_CORNER_RADIUS: Size = { width: 0, height: 0 };
 /** The margin around a connection when another connection ends on it. */
 const ANCHOR_MARGIN = 10;
 /** The gap between a label and its own line. It sets a strength of "-" apart from the dashes. */

@@ -1,5 +1,6 @@
 import { expandRect, getBoundingRect, getDistance, type Point, type Rect } from '@/lib/geometry';
 
+import { WHITE } from '../colors';
 import { createCirclePath, createPolygonPath, createPolylinePath } from '../path';
 import type { PathPrimitive } from '../scene';
 import type { LineStyle } from './line-styles';
@@ -20,8 +21,6 @@ export interface LineEnd {
   /** Includes the stroke. */
   readonly bounds: Rect;
 }
-
-const HOLLOW_FILL = '#ffffff';
 
 function defineArrow(paint: EndPaint, length: number, width: number): EndShape {
   // prettier-ignore
@@ -106,7 +105,7 @@ export function createLinePrimitives(
     } else if (paint === 'open') {
       primitives.push({ kind: 'path', data, stroke: color });
     } else {
-      primitives.push({ kind: 'path', data, stroke: color, fill: paint === 'filled' ? color : HOLLOW_FILL });
+      primitives.push({ kind: 'path', data, stroke: color, fill: paint === 'filled' ? color : WHITE });
     }
     previousPaint = paint;
   }

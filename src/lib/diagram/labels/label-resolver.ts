@@ -1,10 +1,10 @@
-import type { DiagramConnection, DiagramNode } from '@/lib/model/diagram-content';
+import type { DiagramConnection, DiagramItem, DiagramNode } from '@/lib/model/diagram-content';
 import { isJunction } from '@/lib/model/element-types';
 import type { Model, View } from '@/lib/model/model';
 
 import { evaluateExpression } from './expression';
 import { createPrefixResolver, isPrefix } from './prefixes';
-import { type DiagramItem, getItemConcept } from './subject';
+import { getItemConcept } from './subject';
 import { readToken } from './tokens';
 
 /** Gives the displayed text before wrapping. An expression that does not converge gives the plain name. */

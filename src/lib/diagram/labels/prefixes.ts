@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '@/lib/memoize';
+import type { DiagramItem } from '@/lib/model/diagram-content';
 import { RELATIONSHIP_TYPES } from '@/lib/model/element-types';
 import { findDiagramItem, flattenNodes, getConcept } from '@/lib/model/lookup';
 import type { Model, View } from '@/lib/model/model';
@@ -7,7 +8,6 @@ import {
   createConceptSubject,
   createItemSubject,
   createViewSubject,
-  type DiagramItem,
   getItemConcept,
   isNode,
   type Subject,

@@ -1,9 +1,12 @@
-import type { DiagramConnection, DiagramNode, NodeKind } from '@/lib/model/diagram-content';
+import {
+  BODY_TEXT_KINDS,
+  type DiagramItem,
+  type DiagramNode,
+  type NodeKind,
+} from '@/lib/model/diagram-content';
 import type { Concept, Model, ModelItem, View } from '@/lib/model/model';
 
 import { getTypeLabel } from './type-label';
-
-export type DiagramItem = DiagramNode | DiagramConnection;
 
 /** The object whose fields a token of a label expression reads. */
 export interface Subject {
@@ -31,8 +34,6 @@ const NODE_TYPE_LABELS: Partial<Record<NodeKind, string>> = {
   canvasBlock: 'Block',
   canvasSticky: 'Sticky',
 };
-
-const CONTENT_KINDS: readonly NodeKind[] = ['note', 'sketchSticky', 'canvasBlock', 'canvasSticky'];
 
 export function isNode(item: DiagramItem): item is DiagramNode {
   return 'kind' in item;
@@ -64,7 +65,7 @@ export function createItemSubject(model: Model, item: DiagramItem): Subject {
   if (targetView) return createViewSubject(targetView);
 
   const typeLabel = NODE_TYPE_LABELS[item.kind] ?? '';
-  return CONTENT_KINDS.includes(item.kind)
+  return BODY_TEXT_KINDS.includes(item.kind)
     ? { item: { ...ownItem, name: '' }, typeLabel, content: label }
     : { item: ownItem, typeLabel };
 }

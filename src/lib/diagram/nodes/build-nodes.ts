@@ -2,6 +2,7 @@ import { containsRect, getIntersection } from '@/lib/geometry';
 import { isJunction } from '@/lib/model/element-types';
 import type { Model, View } from '@/lib/model/model';
 import { blendWithWhite } from '../colors';
+import { NO_CORNER_RADIUS } from '../connections/anchors';
 import type { AnchorNode } from '../connections/build-connections';
 import { createLabelResolver } from '../labels/label-resolver';
 import type { SceneNode } from '../scene';
@@ -16,7 +17,6 @@ interface BuiltNodes {
   readonly anchorNodes: ReadonlyMap<string, AnchorNode>;
 }
 
-const NO_CORNER_RADIUS = { width: 0, height: 0 };
 /** The low-detail color of the nodes that consist of a picture and no fill. */
 const PICTURE_COLOR = '#d2d7d7';
 

@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { containsRect, type Rect } from '@/lib/geometry';
+import { memoizeByIdentity } from '@/lib/memoize';
 import type { DiagramNode } from '@/lib/model/diagram-content';
 import type { Model, ModelImage } from '@/lib/model/model';
 import type { ImagePrimitive } from '../scene';
@@ -10,16 +11,9 @@ export const COVER_IMAGE_POSITION = 9;
 const DEFAULT_IMAGE_POSITION = 2;
 const MAX_CANVAS_IMAGE_SIZE = 100;
 
-const dataUris = new WeakMap<ModelImage, string>();
-
-function getDataUri(image: ModelImage): string {
-  let uri = dataUris.get(image);
-  if (uri === undefined) {
-    uri = `data:${image.mimeType};base64,${toBase64(image.bytes)}`;
-    dataUris.set(image, uri);
-  }
-  return uri;
-}
+const getDataUri = memoizeByIdentity(
+  (image: ModelImage) => `data:${image.mimeType};base64,${toBase64(image.bytes)}`,
+);
 
 export function getNodeImage(node: DiagramNode, model: Model): ModelImage | undefined {
   return node.imagePath === undefined ? undefined : model.images.get(node.imagePath);

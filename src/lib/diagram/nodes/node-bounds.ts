@@ -1,5 +1,5 @@
 import { clamp, type Rect, type Size } from '@/lib/geometry';
-import type { DiagramNode, NodeKind } from '@/lib/model/diagram-content';
+import { type DiagramNode, MAX_COORDINATE, type NodeKind } from '@/lib/model/diagram-content';
 import { isJunction } from '@/lib/model/element-types';
 import type { Model, View } from '@/lib/model/model';
 import { COVER_IMAGE_POSITION, getNodeImage } from './draw-image';
@@ -13,8 +13,6 @@ export interface SizedNode {
   readonly children: readonly SizedNode[];
 }
 
-/** The limit for coordinates and sizes. It is far above real views and keeps numbers in decimal notation. */
-const MAX_COORDINATE = 1_000_000;
 const CONTAINER_PADDING = 10;
 
 const DEFAULT_SIZES: Readonly<Record<Exclude<NodeKind, 'legend'>, Size>> = {

@@ -1,5 +1,7 @@
 import { clamp } from '@/lib/geometry';
-import type { DiagramConnection, DiagramNode } from '@/lib/model/diagram-content';
+import { DEFAULT_FONT_SIZE, type DiagramItem } from '@/lib/model/diagram-content';
+
+import { BLACK } from '../colors';
 
 export interface TextStyle {
   readonly color: string;
@@ -8,13 +10,12 @@ export interface TextStyle {
   readonly isItalic: boolean;
 }
 
-const DEFAULT_FONT_SIZE = 12;
 const MIN_FONT_SIZE = 1;
 const MAX_FONT_SIZE = 1000;
 
-export function getTextStyle(item: DiagramNode | DiagramConnection): TextStyle {
+export function getTextStyle(item: DiagramItem): TextStyle {
   return {
-    color: item.fontColor ?? '#000000',
+    color: item.fontColor ?? BLACK,
     fontSize: clamp(item.fontSize ?? DEFAULT_FONT_SIZE, MIN_FONT_SIZE, MAX_FONT_SIZE),
     isBold: item.isBold ?? false,
     isItalic: item.isItalic ?? false,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { MAX_COORDINATE } from '@/lib/model/diagram-content';
 import {
   writeFeatures,
   writeFerryModel,
@@ -11,7 +12,6 @@ import {
   writeTextTag,
 } from '@/test/fixtures/native-file';
 
-import { MAX_COORDINATE } from '../values';
 import { readFileModel } from './read-fixture';
 
 async function readView(typeName, attributes, ...children) {
