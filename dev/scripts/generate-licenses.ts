@@ -1,5 +1,5 @@
 // Writes the licenses of the shipped fonts and packages. Run from the project root after a dependency change:
-//   npx tsx dev/scripts/generate-licenses.ts
+//   npm run generate:licenses
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 

@@ -5,7 +5,7 @@ import { DiagramColors } from '@/constants/theme';
 import { FontFamilies } from '@/constants/typography';
 import { toDiagramRect } from '@/lib/diagram/viewport';
 import { clamp, type Rect } from '@/lib/geometry';
-import { type Badge, createBadgePath, layOutBadges } from '@/lib/search/match-badges';
+import { type Badge, createBadgePath, layoutBadges } from '@/lib/search/match-badges';
 import { createMatchPaths, createOutlinePath, getMatchBounds } from '@/lib/search/match-paths';
 import { useFind, useFindControls } from '@/store/find-store';
 import { useTheme } from '@/store/theme-store';
@@ -105,7 +105,7 @@ function MatchBadges({
   const visibleRect = camera.viewport
     ? toDiagramRect(frame.visibleRect, camera.viewport, frame.size)
     : region;
-  const { currentBadge, otherBadges } = layOutBadges(matchBounds, currentIndex, {
+  const { currentBadge, otherBadges } = layoutBadges(matchBounds, currentIndex, {
     region,
     visibleRect,
     zoom,

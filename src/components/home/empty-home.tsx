@@ -11,16 +11,16 @@ import { useOpenModel } from '@/store/open-model-store';
 
 import { HomeIllustration } from './home-illustration';
 
-/** The share of the window's height that lifts the content above the center. */
-const LIFT_RATIO = 0.16;
-const MIN_HEIGHT_FOR_LIFT = 700;
+/** The bottom padding that shifts the content above the center, as a fraction of the window's height. */
+const SHIFT_RATIO = 0.16;
+const MIN_HEIGHT_FOR_SHIFT = 700;
 
 export function EmptyHome({ frame }: { frame: PageFrame }): ReactNode {
   const { t } = useTranslator();
   const { pickModel, openSample } = useOpenModel();
   const { height } = useWindowDimensions();
   const isLandscape = useLayout() === 'landscape';
-  const paddingBottom = frame.paddingBottom + (height < MIN_HEIGHT_FOR_LIFT ? 0 : height * LIFT_RATIO);
+  const paddingBottom = frame.paddingBottom + (height < MIN_HEIGHT_FOR_SHIFT ? 0 : height * SHIFT_RATIO);
 
   return (
     <ScrollView

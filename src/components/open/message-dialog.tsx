@@ -29,12 +29,12 @@ export function MessageDialog({
   children,
 }: MessageDialogProps): ReactNode {
   const { colors } = useTheme();
-  const hasRoomForIcon = useLayout() !== 'landscape';
+  const isIconVisible = useLayout() !== 'landscape';
   return (
     <Dialog size="small" label={title} onClose={onClose}>
       <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
         <View style={styles.summary}>
-          {hasRoomForIcon && <IconTile name={icon} size={48} color="accent" background="accentContainer" />}
+          {isIconVisible && <IconTile name={icon} size={48} color="accent" background="accentContainer" />}
           <AppText role="heading" variant="title" style={styles.centered}>
             {title}
           </AppText>

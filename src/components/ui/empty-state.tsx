@@ -11,7 +11,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
-  /** The action that leads on. */
+  /** The button under the message. */
   children?: ReactNode;
 }
 

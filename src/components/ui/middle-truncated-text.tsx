@@ -9,7 +9,7 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 /** One line that keeps its end when it overflows, because many view names differ only there. */
 export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { text: string }): ReactNode {
-  // No-break spaces keep the space at the seam, which a text would otherwise drop.
+  // No-break spaces keep the space between head and tail, which a text would otherwise drop.
   const characters = [...text.replace(/\s+/g, NO_BREAK_SPACE)];
   const isSplit = characters.length > 1.5 * MAX_TAIL_LENGTH && !RIGHT_TO_LEFT_LETTER.test(text);
   const minTailIndex = characters.length - MAX_TAIL_LENGTH;

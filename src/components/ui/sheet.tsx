@@ -56,28 +56,33 @@ export function Sheet({
 
   const fullHeight = windowHeight - safeArea.top - Math.round(windowHeight * TOP_GAP_RATIO);
   const minHeight = height === 'half' ? getHalfSheetHeight(windowHeight) : fullHeight;
-  const maxLift = fullHeight - minHeight;
+  const maxTopOffset = fullHeight - minHeight;
   // The distance of the top edge above its lowest resting position. A negative value slides the sheet down.
-  const lift = useSharedValue(-ENTRY_OFFSET);
-  useEffect(() => lift.set(withTiming(isExpanded ? maxLift : 0, MOVE_TIMING)), [lift, isExpanded, maxLift]);
+  const topOffset = useSharedValue(-ENTRY_OFFSET);
+  useEffect(
+    () => topOffset.set(withTiming(isExpanded ? maxTopOffset : 0, MOVE_TIMING)),
+    [topOffset, isExpanded, maxTopOffset],
+  );
 
   const drag = Gesture.Pan()
     .activeOffsetY([-8, 8])
-    .onChange((event) => lift.set(Math.min(lift.get() - event.changeY, maxLift)))
+    .onChange((event) => topOffset.set(Math.min(topOffset.get() - event.changeY, maxTopOffset)))
     .onEnd((event) => {
-      const projectedLift = lift.get() - event.velocityY * PROJECTION_SECONDS;
-      const shouldExpand = maxLift > 0 && projectedLift > maxLift / 2;
-      if (projectedLift < -CLOSE_DISTANCE && closesOnBackdrop) {
+      const projectedOffset = topOffset.get() - event.velocityY * PROJECTION_SECONDS;
+      const shouldExpand = maxTopOffset > 0 && projectedOffset > maxTopOffset / 2;
+      if (projectedOffset < -CLOSE_DISTANCE && closesOnBackdrop) {
         scheduleOnRN(onClose);
         return;
       }
-      lift.set(withTiming(shouldExpand ? maxLift : 0, MOVE_TIMING));
+      topOffset.set(withTiming(shouldExpand ? maxTopOffset : 0, MOVE_TIMING));
       scheduleOnRN(setIsExpanded, shouldExpand);
     });
 
   const animatedStyle = useAnimatedStyle(() => {
-    const transform = [{ translateY: Math.max(-lift.get(), 0) }];
-    return height === 'content' ? { transform } : { transform, height: minHeight + Math.max(lift.get(), 0) };
+    const transform = [{ translateY: Math.max(-topOffset.get(), 0) }];
+    return height === 'content'
+      ? { transform }
+      : { transform, height: minHeight + Math.max(topOffset.get(), 0) };
   });
   const handle = <View style={[styles.handle, { backgroundColor: colors.border }]} />;
 

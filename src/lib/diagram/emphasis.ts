@@ -1,6 +1,6 @@
 import type { PathPrimitive, Scene, SceneConnection, SceneItem } from './scene';
 
-/** The selection's connections, redrawn thicker. Paths of one style are merged, so a hub needs few elements. */
+/** The selection's connections, redrawn thicker. Paths of one style are merged, so many connections need few elements. */
 interface Emphasis {
   /** The path data of all lines without their ends, for the halo. */
   readonly trackData: string;

@@ -4,7 +4,7 @@ import type { Scene, SceneConnection, SceneItem, SceneNode } from './scene';
 const LINE_TOLERANCE_PX = 14;
 /** A line across a shape without children takes less of it, so that the shape stays easy to hit. */
 const LINE_TOLERANCE_ON_SHAPE_PX = 6;
-const MAX_TOLERANCE_SHARE_OF_SHAPE = 1 / 8;
+const MAX_TOLERANCE_RATIO = 1 / 8;
 /** A shape smaller than this on screen, such as a junction, can be hit from beside it. */
 const MIN_TARGET_SIZE_PX = 28;
 
@@ -15,7 +15,7 @@ export function findItemAt(scene: Scene, point: Point, zoom: number): SceneItem 
     const { width, height } = node.visibleBounds;
     const tolerance = Math.min(
       LINE_TOLERANCE_ON_SHAPE_PX / zoom,
-      Math.min(width, height) * MAX_TOLERANCE_SHARE_OF_SHAPE,
+      Math.min(width, height) * MAX_TOLERANCE_RATIO,
     );
     const crossingLines = scene.connections.filter(
       ({ sourceId, targetId }) => sourceId !== node.id && targetId !== node.id,

@@ -30,14 +30,14 @@ const HIGHLIGHT_OVERHANG_PX = 24;
 /** Plans the sharp layer: the canvas plus as much margin as the bitmap size and the element budget allow. */
 export function planDetail(scene: Scene, viewport: Viewport, size: Size, pixelRatio: number): DetailPlan {
   const { zoom } = viewport;
-  for (const margin of [getAffordableMargin(size, pixelRatio), 0]) {
+  for (const margin of [getMaxMargin(size, pixelRatio), 0]) {
     const region = getRegion(scene, viewport, size, margin);
     const items = getItemsIn(scene, region);
     if (countElements(items) <= ELEMENT_BUDGET || (margin === 0 && zoom >= MIN_LEGIBLE_ZOOM))
       return { region, zoom, items };
   }
   return {
-    region: getRegion(scene, viewport, size, getAffordableMargin(size, pixelRatio)),
+    region: getRegion(scene, viewport, size, getMaxMargin(size, pixelRatio)),
     zoom,
     items: null,
   };
@@ -51,7 +51,7 @@ export function planOverview({ bounds }: Scene, pixelRatio: number): Raster {
   };
 }
 
-function getAffordableMargin({ width, height }: Size, pixelRatio: number): number {
+function getMaxMargin({ width, height }: Size, pixelRatio: number): number {
   const getDevicePixels = (margin: number): number =>
     (width + 2 * margin) * (height + 2 * margin) * pixelRatio ** 2;
   return (

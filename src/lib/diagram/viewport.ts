@@ -18,7 +18,7 @@ const MAX_FIT_ZOOM = 1.5;
 const FIT_MARGIN_PX = 8;
 const REVEAL_MARGIN_PX = 16;
 const MIN_READABLE_FONT_PX = 10;
-const COMFORTABLE_FONT_PX = 13;
+const TARGET_FONT_PX = 13;
 /** This much of the view stays on the canvas, however far the user pans. */
 const MIN_OVERLAP_PX = 96;
 
@@ -101,13 +101,13 @@ export function centerItem(
   { size, visibleRect }: CanvasFrame,
 ): Viewport {
   const minReadableZoom = Math.min(MIN_READABLE_FONT_PX / item.fontSize, MAX_ZOOM);
-  const readableZoom = viewport.zoom < minReadableZoom ? COMFORTABLE_FONT_PX / item.fontSize : viewport.zoom;
+  const readableZoom = viewport.zoom < minReadableZoom ? TARGET_FONT_PX / item.fontSize : viewport.zoom;
   const itemFitZoom = getFitZoom(item.bounds, visibleRect, REVEAL_MARGIN_PX);
   const zoom = clamp(Math.min(readableZoom, Math.max(itemFitZoom, minReadableZoom)), MIN_ZOOM, MAX_ZOOM);
   if (zoom <= itemFitZoom) return alignViewport(getCenter(item.bounds), getCenter(visibleRect), zoom, size);
 
   // A label that is itself larger than the visible rectangle is shown from its start.
-  const label = item.labelBounds ?? getUnlabeledLandmark(item);
+  const label = item.labelBounds ?? getUnlabeledFocusRect(item);
   const shownPart = {
     ...label,
     width: Math.min(label.width, (visibleRect.width - 2 * REVEAL_MARGIN_PX) / zoom),
@@ -117,7 +117,7 @@ export function centerItem(
 }
 
 /** The center of a bent connection's bounds can be far from its line, so its middle point stands for it. */
-function getUnlabeledLandmark(item: SceneItem): Rect {
+function getUnlabeledFocusRect(item: SceneItem): Rect {
   if (item.kind === 'node') return item.bounds;
   return { ...item.points[Math.floor(item.points.length / 2)], width: 0, height: 0 };
 }

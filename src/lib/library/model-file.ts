@@ -50,7 +50,7 @@ export function parseModelFile(id: string, storedText: string): ModelFile {
 }
 
 /** Returns the model's name, or the file's if `modelName` is empty or a modeling tool's default. */
-export function getDisplayName(modelName: string, fileName: string): string {
+export function getModelDisplayName(modelName: string, fileName: string): string {
   const name = collapseWhitespace(modelName);
   return DEFAULT_MODEL_NAME.test(name) ? fileName.replace(MODEL_FILE_EXTENSION, '$1') || name : name;
 }
@@ -60,7 +60,7 @@ export function summarizeModel(
   fileName: string,
 ): Pick<ModelFile, 'displayName' | 'viewCount' | 'brokenReferenceCount'> {
   return {
-    displayName: getDisplayName(model.name, fileName),
+    displayName: getModelDisplayName(model.name, fileName),
     viewCount: model.views.size,
     brokenReferenceCount: countBrokenReferences(model),
   };

@@ -34,7 +34,7 @@ const MAX_OUTSET_RATIO = 0.42;
 const MAX_CANDIDATE_COUNT = 200;
 
 /** Places badges on the current match, then on visible matches, then on the rest of the region. None overlap. */
-export function layOutBadges(
+export function layoutBadges(
   matchBounds: readonly Rect[],
   currentIndex: number,
   frame: BadgeFrame,

@@ -83,9 +83,9 @@ export function countMatches(groups: readonly ResultGroup[]): number {
 
 /** Returns the result that Enter chooses: the one with the best rank, from the earliest group on a tie. */
 export function findBestResult(groups: readonly ResultGroup[]): SearchResult | undefined {
-  const leaders = groups.map((group) => group.results[0]);
-  const bestRank = Math.min(...leaders.map(({ rank }) => rank));
-  return leaders.find(({ rank }) => rank === bestRank);
+  const topResults = groups.map((group) => group.results[0]);
+  const bestRank = Math.min(...topResults.map(({ rank }) => rank));
+  return topResults.find(({ rank }) => rank === bestRank);
 }
 
 /** Returns the original text of the field in which `result` matched `query`. */

@@ -58,10 +58,10 @@ export function joinSnippets(
 }
 
 function findSnippetStart(line: string, match: TextRange, columnCount: number): number {
-  if (moveBack(line, match.end, columnCount) === 0) return 0;
+  if (findOffsetBefore(line, match.end, columnCount) === 0) return 0;
   const start = Math.min(
-    moveBack(line, match.end, columnCount * 0.7),
-    moveBack(line, match.start, MIN_LEADING_COLUMN_COUNT),
+    findOffsetBefore(line, match.end, columnCount * 0.7),
+    findOffsetBefore(line, match.start, MIN_LEADING_COLUMN_COUNT),
   );
   if (start === 0) return 0;
   const wordStart = line.indexOf(' ', start - 1) + 1;
@@ -69,7 +69,7 @@ function findSnippetStart(line: string, match: TextRange, columnCount: number): 
 }
 
 /** Returns the offset that lies `columnCount` columns before `offset`. */
-function moveBack(line: string, offset: number, columnCount: number): number {
+function findOffsetBefore(line: string, offset: number, columnCount: number): number {
   let index = offset;
   for (let remainingCount = columnCount; index > 0 && remainingCount > 0; index--) {
     remainingCount -= estimateColumnCount(line[index - 1]);

@@ -55,7 +55,7 @@ export function createWorkspaceState(
     model,
     history: createHistory({ viewId: view?.id ?? null, selectedItemId: null, camera: FITTED_CAMERA }),
     visitedViewIds: view ? [view.id] : [],
-    openPanels: !view || hasRoomForTwoSidePanels(canvasSize) ? ['browser'] : [],
+    openPanels: !view || fitsTwoSidePanels(canvasSize) ? ['browser'] : [],
     subjects: [],
     isPresenting: false,
     canvasSize,
@@ -85,12 +85,12 @@ export function getVisiblePanels(state: WorkspaceState): readonly PanelName[] {
   const { canvasSize, isPresenting } = state;
   const openPanels = state.openPanels.filter((panel) => !(isPresenting && panel === 'browser'));
   if (getLayout(canvasSize) !== 'wide') return openPanels.slice(-1);
-  const exclusivePanels = hasRoomForTwoSidePanels(canvasSize) ? RIGHT_PANELS : [...RIGHT_PANELS, 'browser'];
+  const exclusivePanels = fitsTwoSidePanels(canvasSize) ? RIGHT_PANELS : [...RIGHT_PANELS, 'browser'];
   const topPanel = openPanels.findLast((panel) => exclusivePanels.includes(panel));
   return openPanels.filter((panel) => !exclusivePanels.includes(panel) || panel === topPanel);
 }
 
-function hasRoomForTwoSidePanels(canvasSize: Size): boolean {
+function fitsTwoSidePanels(canvasSize: Size): boolean {
   return getLayout(canvasSize) === 'wide' && canvasSize.width >= MIN_WIDTH_FOR_TWO_SIDE_PANELS;
 }
 

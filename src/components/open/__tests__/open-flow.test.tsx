@@ -12,7 +12,7 @@ async function pickFile(services, source) {
   await pressControl('Open');
 }
 
-async function handOver(services, source) {
+async function emitIncomingFile(services, source) {
   act(() => services.incomingFiles.emit(source));
   await advanceTime();
 }
@@ -148,11 +148,11 @@ describe('a hand-off', () => {
 
   it('replaces the open model and the screens above it', async () => {
     const services = await launchApp();
-    await handOver(services, createModelSource('Ferry'));
+    await emitIncomingFile(services, createModelSource('Ferry'));
     await pressControl('Settings');
     await pressControl('Keyboard shortcuts');
 
-    await handOver(services, createModelSource('Depot'));
+    await emitIncomingFile(services, createModelSource('Depot'));
 
     expectWorkspace('Depot 1');
   });
@@ -163,7 +163,7 @@ describe('a hand-off', () => {
     await pickFile(services, source);
     await advanceTime(PROGRESS_DELAY_MS);
 
-    await handOver(services, createModelSource('Depot'));
+    await emitIncomingFile(services, createModelSource('Depot'));
     finishRead();
     await advanceTime();
 
@@ -172,9 +172,9 @@ describe('a hand-off', () => {
 
   it('keeps the open model when it fails', async () => {
     const services = await launchApp();
-    await handOver(services, createModelSource('Ferry'));
+    await emitIncomingFile(services, createModelSource('Ferry'));
 
-    await handOver(services, createFakeSourceFile('bad.xml', '<html></html>'));
+    await emitIncomingFile(services, createFakeSourceFile('bad.xml', '<html></html>'));
     await pressKey(services, 'Escape');
 
     expectWorkspace('Ferry 1');

@@ -22,7 +22,7 @@ interface Segment {
 }
 
 // Segments are tested only against those in the same cells of a grid. The three limits keep the number of
-// tests linear in the number of segments, at the cost of some jumps in a tangle too dense to follow.
+// tests linear in the number of segments, at the cost of some jumps in cells with too many segments.
 const MEAN_CELL_COUNT_PER_SEGMENT = 4;
 const MAX_SEGMENT_COUNT_PER_CELL = 32;
 const MAX_SEGMENT_LENGTH = 50_000;

@@ -10,11 +10,11 @@ import {
   createViewSubject,
   getItemConcept,
   isNode,
-  type Subject,
+  type LabelSubject,
 } from './subject';
 
 /** Returns what `prefix` refers to from `item`, or `undefined` if there is no such object. */
-type PrefixResolver = (item: DiagramItem, prefix: string) => Subject | undefined;
+type PrefixResolver = (item: DiagramItem, prefix: string) => LabelSubject | undefined;
 
 interface Link {
   readonly kind: string;
@@ -72,17 +72,17 @@ function indexViewNeighbors(model: Model, view: View): NeighborIndex {
 export function createPrefixResolver(model: Model, view: View): PrefixResolver {
   let viewNeighbors: NeighborIndex | undefined;
 
-  function findItem(id: string | undefined): Subject | undefined {
+  function findItem(id: string | undefined): LabelSubject | undefined {
     const item = id === undefined ? undefined : findDiagramItem(view, id);
     return item && createItemSubject(model, item);
   }
 
-  function findFolder(folderId: string | null | undefined): Subject | undefined {
+  function findFolder(folderId: string | null | undefined): LabelSubject | undefined {
     const folder = folderId ? model.folders.get(folderId) : undefined;
     return folder && { item: folder, typeLabel: 'Folder' };
   }
 
-  function findNeighbor(item: DiagramItem, prefix: string): Subject | undefined {
+  function findNeighbor(item: DiagramItem, prefix: string): LabelSubject | undefined {
     viewNeighbors ??= indexViewNeighbors(model, view);
     const viewNeighbor = findItem(viewNeighbors.get(`${prefix}:${item.id}`));
     const concept = getItemConcept(model, item);

@@ -9,7 +9,7 @@ import type { Concept, Model, ModelItem, View } from '@/lib/model/model';
 import { getTypeLabel } from './type-label';
 
 /** The object whose fields a token of a label expression reads. */
-export interface Subject {
+export interface LabelSubject {
   readonly item: ModelItem;
   readonly typeLabel: string;
   readonly concept?: Concept;
@@ -44,16 +44,16 @@ export function getItemConcept(model: Model, item: DiagramItem): Concept | undef
   return item.relationshipId === null ? undefined : model.relationships.get(item.relationshipId);
 }
 
-export function createConceptSubject(concept: Concept): Subject {
+export function createConceptSubject(concept: Concept): LabelSubject {
   return { item: concept, typeLabel: getTypeLabel(concept), concept, folderId: concept.folderId };
 }
 
-export function createViewSubject(view: View): Subject {
+export function createViewSubject(view: View): LabelSubject {
   return { item: view, typeLabel: VIEW_TYPE_LABELS[view.type], folderId: view.folderId };
 }
 
 /** Returns the concept behind `item`, the target of a view reference, or otherwise `item` itself. */
-export function createItemSubject(model: Model, item: DiagramItem): Subject {
+export function createItemSubject(model: Model, item: DiagramItem): LabelSubject {
   const concept = getItemConcept(model, item);
   if (concept) return createConceptSubject(concept);
 

@@ -1,6 +1,6 @@
 import type { AccessType, Concept, Property, View } from '@/lib/model/model';
 
-import type { Subject } from './subject';
+import type { LabelSubject } from './subject';
 
 const ACCESS_TYPE_LABELS: Record<AccessType, string> = {
   write: 'Write',
@@ -37,7 +37,7 @@ function readUnprefixedToken(token: string, concept: Concept | undefined, view: 
 export function readToken(
   prefix: string,
   token: string,
-  subject: Subject | undefined,
+  subject: LabelSubject | undefined,
   view: View,
 ): string | null {
   switch (token) {

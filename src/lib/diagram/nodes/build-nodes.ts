@@ -18,11 +18,11 @@ interface BuiltNodes {
 }
 
 /** The low-detail color of the nodes that consist of a picture and no fill. */
-const PICTURE_COLOR = '#d2d7d7';
+const IMAGE_PLACEHOLDER_COLOR = '#d2d7d7';
 
 function getFlatColor({ node, appearance }: PositionedNode): string | null {
   if (node.fillOpacity === 0) return null;
-  if (node.kind === 'image' || node.kind === 'sketchActor') return PICTURE_COLOR;
+  if (node.kind === 'image' || node.kind === 'sketchActor') return IMAGE_PLACEHOLDER_COLOR;
   return node.fillOpacity === undefined
     ? appearance.fillColor
     : blendWithWhite(appearance.fillColor, node.fillOpacity);

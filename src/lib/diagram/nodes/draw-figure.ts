@@ -8,7 +8,7 @@ import type { NodeAppearance } from './node-appearance';
 import { OBJECT_FIGURES } from './object-figures';
 import { polyline } from './shapes';
 
-/** The start and the end of a gradient, as shares of the node's size. White is reached at 115%. */
+/** The start and the end of a gradient, as fractions of the node's size. White is reached at 115%. */
 const GRADIENT_VECTORS = {
   top: [0, 0, 0, 1.15],
   left: [0, 0, 1.15, 0],

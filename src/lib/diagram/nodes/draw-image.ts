@@ -19,7 +19,7 @@ export function getNodeImage(node: DiagramNode, model: Model): ModelImage | unde
   return node.imagePath === undefined ? undefined : model.images.get(node.imagePath);
 }
 
-/** `factorX` and `factorY` are the shares of the spare width and height that lie before the image. */
+/** `factorX` and `factorY` are the fractions of the spare width and height that lie before the image. */
 function alignImage(image: ModelImage, scale: number, area: Rect, factorX: number, factorY: number): Rect {
   const width = image.width * scale;
   const height = image.height * scale;

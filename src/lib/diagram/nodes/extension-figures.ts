@@ -102,7 +102,7 @@ export const EXTENSION_FIGURES = {
   outcome: fitTallFigure(1, (size) => {
     const radius = size / 2.2;
     const toPoint = (x: number, y: number): Coordinates => [(1 + x) * radius, size - (1 - y) * radius];
-    const rings = [1, 2 / 3, 1 / 3].map((share) => circle(...toPoint(0, 0), share * radius)).join('');
+    const rings = [1, 2 / 3, 1 / 3].map((ratio) => circle(...toPoint(0, 0), ratio * radius)).join('');
     const dart =
       polyline(toPoint(0, 0), toPoint(1.07, -1.07)) +
       polyline(toPoint(1.2, -0.9), toPoint(0.82, -0.82), toPoint(0.9, -1.2));
@@ -159,8 +159,8 @@ export const EXTENSION_FIGURES = {
   }),
   gap: fitTallFigure(5 / 3, (width, height) => {
     const radius = height / 2;
-    const lines = [0.75, 1.25].map((share) =>
-      horizontalLine(share * radius, width / 2 - 1.5 * radius, width / 2 + 1.5 * radius),
+    const lines = [0.75, 1.25].map((ratio) =>
+      horizontalLine(ratio * radius, width / 2 - 1.5 * radius, width / 2 + 1.5 * radius),
     );
     return [{ data: circle(width / 2, radius, radius) + lines.join('') }];
   }),

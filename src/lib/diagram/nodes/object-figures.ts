@@ -19,9 +19,9 @@ function getGroupTextInsets(context: FigureContext): Insets {
   return shiftTopText(context, -2);
 }
 
-/** A figure with a tab of `widthShare` of its width. With text at the top, the tab grows to hold `label`. */
+/** A figure with a tab of `widthRatio` of its width. With text at the top, the tab grows to hold `label`. */
 export function createTabbedFigure(
-  widthShare: number,
+  widthRatio: number,
   tabFill: 'node' | 'dark',
   label: string,
   style: TextStyle,
@@ -30,7 +30,7 @@ export function createTabbedFigure(
     const textWidth = hasTopText ? Math.ceil(measureTextBlock(label, style).width) + 2 * TEXT_MARGIN : 0;
     const textHeight = hasTopText ? getLineHeight(style) : 0;
     return {
-      width: Math.min(width, Math.max(Math.floor(width * widthShare), textWidth)),
+      width: Math.min(width, Math.max(Math.floor(width * widthRatio), textWidth)),
       height: Math.min(height, Math.max(TAB_HEIGHT, textHeight)),
     };
   }

@@ -89,7 +89,7 @@ export function stairs(side: number): string {
   return cells.map(([column, row]) => rect(column * side, row * side, side, side)).join('');
 }
 
-/** The corners of one tooth: the angle as a share of the pitch, and whether the corner lies at the tip. */
+/** The corners of one tooth: the angle as a fraction of the pitch, and whether the corner lies at the tip. */
 const TOOTH_CORNERS = [
   [-0.25, false],
   [-0.15, true],
@@ -97,7 +97,7 @@ const TOOTH_CORNERS = [
   [0.25, false],
 ] as const;
 
-/** `phase` rotates the gear clockwise, as a share of the pitch. */
+/** `phase` rotates the gear clockwise, as a fraction of the pitch. */
 export function gear(
   center: Coordinates,
   toothCount: number,

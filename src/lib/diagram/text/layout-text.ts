@@ -23,7 +23,7 @@ export interface TextLayout {
   readonly bounds: Rect;
 }
 
-/** The share of the spare width or height that lies before the text. */
+/** The fraction of the spare width or height that lies before the text. */
 export const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1, top: 0, middle: 0.5, bottom: 1 } as const;
 const ANCHORS = { left: 'start', center: 'middle', right: 'end' } as const;
 

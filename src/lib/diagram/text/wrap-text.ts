@@ -17,7 +17,7 @@ interface WrapOptions {
 
 const LINE_TERMINATOR = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const TAB_REPLACEMENT = '    ';
-/** Matches most words. They have no break opportunity, which spares the line breaker. */
+/** Matches most words. They have no break opportunity, so the line breaker is skipped. */
 const PLAIN_WORD = /^[\w.,]+$/;
 /** Archi also breaks between a hyphen and a digit, and before an opening parenthesis. */
 const ADDITIONAL_BREAK = /(?<=\w-)(?=\d)|(?<=\w)(?=\()/;

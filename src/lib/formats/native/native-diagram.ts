@@ -31,7 +31,7 @@ export interface DiagramContext {
 }
 
 /** Archi's outline color for a node that neither derives nor sets one. */
-export const DEFAULT_LINE_COLOR = '#5c5c5c';
+export const DEFAULT_OUTLINE_COLOR = '#5c5c5c';
 
 const NODE_KIND_BY_TYPE = new Map<string, NodeKind>([
   ['DiagramObject', 'element'],
@@ -98,7 +98,7 @@ function readNode(xml: XmlElement, children: DraftNode[], context: DiagramContex
   };
   Object.assign(node, readItemStyle(attributes));
   if (features.size > 0) Object.assign(node, readNodeFeatures(features));
-  if (features.get('deriveElementLineColor') === 'false') node.lineColor ??= DEFAULT_LINE_COLOR;
+  if (features.get('deriveElementLineColor') === 'false') node.lineColor ??= DEFAULT_OUTLINE_COLOR;
   if (kind === 'element') context.elementNodes.push({ node, features });
   else if (kind !== 'viewRef') Object.assign(node, readOwnText(xml, getNodeLabel(xml, kind)));
   convertLegacyNode(node, attributes, context.rules);

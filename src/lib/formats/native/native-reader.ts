@@ -10,7 +10,7 @@ import {
 } from '../model-draft';
 import { getSchemaType, listChildren, type XmlAttributes, type XmlElement } from '../xml/xml-element';
 import { readNativeConcept } from './native-concepts';
-import { DEFAULT_LINE_COLOR, type DiagramContext } from './native-diagram';
+import { DEFAULT_OUTLINE_COLOR, type DiagramContext } from './native-diagram';
 import { convertLegacyFolders, readNativeFolders } from './native-folders';
 import { readNativeItem } from './native-item';
 import { convertLegacyElementNode } from './native-node-conversions';
@@ -76,7 +76,7 @@ function resolveElementNodes(
     if (features.get('imageSource') !== OWN_IMAGE_SOURCE) {
       node.imagePath = profileByConceptId.get(element.id)?.imagePath || undefined;
     }
-    if (node.lineColor === DEFAULT_LINE_COLOR && isJunction(element.type)) node.lineColor = undefined;
+    if (node.lineColor === DEFAULT_OUTLINE_COLOR && isJunction(element.type)) node.lineColor = undefined;
     convertLegacyElementNode(node, element.type, rules);
   });
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { getDisplayName, getNameQualifier, parseModelFile } from '../model-file';
+import { getModelDisplayName, getNameQualifier, parseModelFile } from '../model-file';
 
 const createFile = (id, fields) => parseModelFile(id, JSON.stringify({ displayName: 'Ferry', ...fields }));
 
@@ -31,7 +31,7 @@ describe('parseModelFile', () => {
   });
 });
 
-describe('getDisplayName', () => {
+describe('getModelDisplayName', () => {
   it.each([
     ['Ferry', 'export.xml', 'Ferry'],
     [' Ferry\r\n  line ', 'export.xml', 'Ferry line'],
@@ -41,7 +41,7 @@ describe('getDisplayName', () => {
     ['(new model)', 'ferry v1.2', 'ferry v1.2'],
     ['(new model)', '', '(new model)'],
   ])('names the model %j in the file %j as %j', (modelName, fileName, expectedName) => {
-    expect(getDisplayName(modelName, fileName)).toBe(expectedName);
+    expect(getModelDisplayName(modelName, fileName)).toBe(expectedName);
   });
 });
 

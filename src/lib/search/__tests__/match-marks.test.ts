@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { containsPoint } from '@/lib/geometry';
 
-import { layOutBadges, MAX_BADGE_COUNT } from '../match-badges';
+import { layoutBadges, MAX_BADGE_COUNT } from '../match-badges';
 import { createMatchPaths } from '../match-paths';
 
 const SCENE_BOUNDS = { x: -20, y: -20, width: 4000, height: 4000 };
@@ -49,31 +49,31 @@ describe('createMatchPaths', () => {
   });
 });
 
-describe('layOutBadges', () => {
+describe('layoutBadges', () => {
   const frame = { region: SCENE_BOUNDS, visibleRect: SCENE_BOUNDS, zoom: 1 };
 
   it('numbers at most 50 matches, the current one among them', () => {
-    const { currentBadge, otherBadges } = layOutBadges(createGrid(300), 299, frame);
+    const { currentBadge, otherBadges } = layoutBadges(createGrid(300), 299, frame);
     expect(currentBadge.ordinal).toBe(300);
     expect(otherBadges).toHaveLength(MAX_BADGE_COUNT - 1);
   });
 
   it('prefers visible matches to those in the margin of the region', () => {
     const visibleRect = { x: -20, y: 980, width: 350, height: 100 };
-    const { otherBadges } = layOutBadges(createGrid(300), 0, { ...frame, visibleRect });
+    const { otherBadges } = layoutBadges(createGrid(300), 0, { ...frame, visibleRect });
     expect(otherBadges.slice(0, 2).map((badge) => badge.ordinal)).toEqual([101, 102]);
   });
 
   it('keeps the size of a badge at every zoom', () => {
     const heights = [0.1, 1, 8].map(
-      (zoom) => layOutBadges(createGrid(1), 0, { ...frame, zoom }).currentBadge.height,
+      (zoom) => layoutBadges(createGrid(1), 0, { ...frame, zoom }).currentBadge.height,
     );
     expect(new Set(heights).size).toBe(1);
   });
 
   it('moves the badge of a large match into view', () => {
     const visibleRect = { x: 1000, y: 0, width: 400, height: 400 };
-    const { currentBadge } = layOutBadges([{ x: 0, y: 100, width: 3000, height: 200 }], 0, {
+    const { currentBadge } = layoutBadges([{ x: 0, y: 100, width: 3000, height: 200 }], 0, {
       ...frame,
       visibleRect,
     });
@@ -85,13 +85,13 @@ describe('layOutBadges', () => {
       { x: 100, y: 100, width: 400, height: 300 },
       { x: 105, y: 105, width: 120, height: 55 },
     ];
-    expect(layOutBadges(matchBounds, 0, frame).otherBadges).toHaveLength(1);
+    expect(layoutBadges(matchBounds, 0, frame).otherBadges).toHaveLength(1);
   });
 
   it('never overlaps two badges', () => {
     fc.assert(
       fc.property(fc.double({ min: 0.02, max: 1, noNaN: true }), fc.nat(119), (zoom, currentIndex) => {
-        const { currentBadge, otherBadges } = layOutBadges(createGrid(120), currentIndex, { ...frame, zoom });
+        const { currentBadge, otherBadges } = layoutBadges(createGrid(120), currentIndex, { ...frame, zoom });
         const badges = [currentBadge, ...otherBadges];
         const overlaps = (a, b) => a !== b && Math.hypot(a.x - b.x, a.y - b.y) < (a.height + b.height) / 2;
         expect(badges.filter((a) => badges.some((b) => overlaps(a, b)))).toEqual([]);

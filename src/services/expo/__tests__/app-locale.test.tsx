@@ -1,7 +1,7 @@
 import { deviceState, resetDeviceState } from '@/test/fakes/loggia-device';
 
 import { createAppLocale } from '../app-locale';
-import { describeOnAndroid, emitAppStateEvent } from './test-helpers';
+import { describeOnAndroid, emitAppStateEvent } from './platform-utils';
 
 jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 

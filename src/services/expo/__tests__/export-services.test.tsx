@@ -9,7 +9,7 @@ import { FONT_FACES } from '@/lib/export/font-faces';
 import { createPrintHtml } from '@/lib/export/print-html';
 
 import { createExportServices } from '../export-services';
-import { describeOnAndroid, describeOnIos, emitAppStateEvent, resetFileSystem } from './test-helpers';
+import { describeOnAndroid, describeOnIos, emitAppStateEvent, resetFileSystem } from './platform-utils';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));

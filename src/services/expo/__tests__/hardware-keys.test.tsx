@@ -5,7 +5,7 @@ import { Platform, TextInput } from 'react-native';
 import { emitDeviceEvent } from '@/test/fakes/loggia-device';
 
 import { createHardwareKeys, IosKeyListener } from '../hardware-keys';
-import { describeOnIos, emitAppStateEvent } from './test-helpers';
+import { describeOnIos, emitAppStateEvent } from './platform-utils';
 
 jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 // expo-key-event's JavaScript runs unchanged on a fake of its native module.

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { deviceState } from '@/test/fakes/loggia-device';
 
 import { backButton, softKeyboard } from '../input';
-import { describeOnAndroid, describeOnIos } from './test-helpers';
+import { describeOnAndroid, describeOnIos } from './platform-utils';
 
 jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 

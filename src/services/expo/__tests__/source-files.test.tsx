@@ -6,7 +6,7 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { deviceState, emitDeviceEvent, resetDeviceState } from '@/test/fakes/loggia-device';
 
 import { createIncomingFiles, filePicker } from '../source-files';
-import { describeOnAndroid, describeOnIos, resetFileSystem } from './test-helpers';
+import { describeOnAndroid, describeOnIos, resetFileSystem } from './platform-utils';
 
 let mockLinkingUrl = null;
 
@@ -33,7 +33,7 @@ function sendUri(uri) {
 }
 
 /** Hands a file over as the platform does: iOS as a copy in the inbox, Android as the original's URI. */
-function handOverFile(name) {
+function sendIncomingFile(name) {
   const file =
     Platform.OS === 'ios' ? createFile(INBOX_URI, name) : createFile(`content://mail/${name.length}`);
   deviceState.displayNames[file.uri] = name;
@@ -93,7 +93,7 @@ describe('picker', () => {
 
 describe('incoming files', () => {
   test('delivers the file that launched the app', async () => {
-    handOverFile('Модель 100% #2.archimate');
+    sendIncomingFile('Модель 100% #2.archimate');
     const [file] = collectFiles();
     expect(file).toMatchObject({ name: 'Модель 100% #2.archimate', sizeBytes: 8 });
     expect(new TextDecoder().decode(await file.readBytes())).toBe('<model/>');
@@ -101,14 +101,14 @@ describe('incoming files', () => {
 
   test('delivers each file that arrives while the app runs', () => {
     const files = collectFiles();
-    handOverFile('a.xml');
-    handOverFile('bb.xml');
+    sendIncomingFile('a.xml');
+    sendIncomingFile('bb.xml');
     expect(files.map((file) => file.name)).toEqual(['a.xml', 'bb.xml']);
   });
 
   test('does not repeat a file for a later subscriber', () => {
     const incomingFiles = createIncomingFiles();
-    handOverFile('a.xml');
+    sendIncomingFile('a.xml');
     collectFiles(incomingFiles);
     unsubscribeAll();
     expect(collectFiles(incomingFiles)).toEqual([]);
@@ -121,7 +121,7 @@ describe('incoming files', () => {
   });
 
   test('reports an inaccessible file when it is read, and releases it without an error', async () => {
-    handOverFile('a.xml').delete();
+    sendIncomingFile('a.xml').delete();
     const [file] = collectFiles();
     await expect(file.readBytes()).rejects.toThrow();
     await expect(file.release()).resolves.toBeUndefined();
@@ -150,7 +150,7 @@ describeOnIos('temporary copies', () => {
 
   test('a launch removes the copies of an interrupted run and keeps its own', () => {
     const staleCopy = createFile(INBOX_URI, 'stale.xml');
-    const launchCopy = handOverFile('Modèle.xml');
+    const launchCopy = sendIncomingFile('Modèle.xml');
     createIncomingFiles();
     expect([staleCopy.exists, launchCopy.exists]).toEqual([false, true]);
   });
@@ -158,7 +158,7 @@ describeOnIos('temporary copies', () => {
 
 describeOnAndroid('originals', () => {
   test('release keeps the file', async () => {
-    const original = handOverFile('a.xml');
+    const original = sendIncomingFile('a.xml');
     await collectFiles()[0].release();
     expect(original.exists).toBe(true);
   });

@@ -5,7 +5,7 @@ import { deviceState, LoggiaDevice, resetDeviceState } from '@/test/fakes/loggia
 import { createFakeFileStore } from '@/test/fakes/storage';
 
 import { assetReader, createCacheStore, createDocumentStore } from '../storage';
-import { describeOnIos, resetFileSystem } from './test-helpers';
+import { describeOnIos, resetFileSystem } from './platform-utils';
 
 jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
 

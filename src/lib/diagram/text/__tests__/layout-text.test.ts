@@ -6,7 +6,7 @@ import { getLineHeight, layoutText, measureText } from '..';
 const STYLE = { color: '#000000', fontSize: 12, isBold: false, isItalic: false };
 const AREA = { x: 100, y: 200, width: 80, height: 100 };
 
-function layout(text, area = {}, options = {}) {
+function layoutInArea(text, area = {}, options = {}) {
   return layoutText(
     text,
     STYLE,
@@ -16,7 +16,7 @@ function layout(text, area = {}, options = {}) {
 }
 
 function getLines(text, width = 80, options = {}) {
-  return layout(text, { width }, options).primitive.lines.map((line) => line.text);
+  return layoutInArea(text, { width }, options).primitive.lines.map((line) => line.text);
 }
 
 describe('measureText', () => {
@@ -62,12 +62,12 @@ describe('wrapping', () => {
   });
 
   it('clips a long word that must stay whole', () => {
-    const { primitive } = layout('Versicherungsvertrag', {}, { keepsWordsWhole: true });
+    const { primitive } = layoutInArea('Versicherungsvertrag', {}, { keepsWordsWhole: true });
     expect(primitive).toMatchObject({ lines: [{ text: 'Versicherungsvertrag' }], clip: AREA });
   });
 
   it('keeps the height of an empty line', () => {
-    expect(layout('a\n\nb').primitive.lines.map((line) => line.y)).toEqual([211, 239]);
+    expect(layoutInArea('a\n\nb').primitive.lines.map((line) => line.y)).toEqual([211, 239]);
   });
 
   it('replaces a tab with spaces', () => {
@@ -78,7 +78,8 @@ describe('wrapping', () => {
     const text = fc.string({ unit: fc.constantFrom(...'aW -/.顧ж'), minLength: 1, maxLength: 60 });
     fc.assert(
       fc.property(text, fc.integer({ min: 15, max: 200 }), (value, width) => {
-        const lines = layout(value, { width, height: 5000 })?.primitive.lines.map((line) => line.text) ?? [];
+        const lines =
+          layoutInArea(value, { width, height: 5000 })?.primitive.lines.map((line) => line.text) ?? [];
         expect(lines.join('').replaceAll(' ', '')).toBe(value.replaceAll(' ', ''));
         for (const line of lines) expect(measureText(line, STYLE)).toBeLessThanOrEqual(width);
       }),
@@ -92,7 +93,7 @@ describe('layoutText', () => {
     ['center', 'middle', 140],
     ['right', 'end', 180],
   ])('anchors %s text', (alignment, anchor, x) => {
-    expect(layout('a', {}, { alignment }).primitive).toMatchObject({ anchor, lines: [{ x }] });
+    expect(layoutInArea('a', {}, { alignment }).primitive).toMatchObject({ anchor, lines: [{ x }] });
   });
 
   it.each([
@@ -100,20 +101,20 @@ describe('layoutText', () => {
     ['middle', 243],
     ['bottom', 286],
   ])('positions text at the %s', (position, y) => {
-    expect(layout('a', {}, { position }).bounds).toMatchObject({ y, height: 14 });
+    expect(layoutInArea('a', {}, { position }).bounds).toMatchObject({ y, height: 14 });
   });
 
   it('does not clip text that fits', () => {
-    expect(layout('Customer order').primitive.clip).toBeUndefined();
+    expect(layoutInArea('Customer order').primitive.clip).toBeUndefined();
   });
 
   it('starts overflowing text at the top and clips it within a line', () => {
-    const { primitive } = layout('a\nb\nc\nd', { height: 20 }, { position: 'bottom' });
+    const { primitive } = layoutInArea('a\nb\nc\nd', { height: 20 }, { position: 'bottom' });
     expect(primitive).toMatchObject({ lines: [{ y: 211 }, { y: 225 }], clip: { y: 200, height: 20 } });
   });
 
   it('centers unwrapped text on an area without size', () => {
-    const { bounds, primitive } = layout(
+    const { bounds, primitive } = layoutInArea(
       '顧客',
       { width: 0, height: 0 },
       { alignment: 'center', position: 'middle', wrap: false },
@@ -123,8 +124,8 @@ describe('layoutText', () => {
   });
 
   it('returns null for whitespace and for an area without size', () => {
-    expect(layout(' \n ')).toBeNull();
-    expect(layout('a', { width: -3 })).toBeNull();
+    expect(layoutInArea(' \n ')).toBeNull();
+    expect(layoutInArea('a', { width: -3 })).toBeNull();
   });
 
   it('lays out only the visible lines of a 1 MB label', () => {
@@ -132,6 +133,6 @@ describe('layoutText', () => {
   });
 
   it('limits the number of lines in a huge area', () => {
-    expect(layout('x\n'.repeat(500_000), { height: 1e6 }).primitive.lines).toHaveLength(500);
+    expect(layoutInArea('x\n'.repeat(500_000), { height: 1e6 }).primitive.lines).toHaveLength(500);
   });
 });
