@@ -12,6 +12,7 @@ import {
   writeNativeView,
   writeTag,
   writeTextTag,
+  writeViewsFolder,
 } from '@/test/fixtures/native-file';
 
 import { getButton, openFile } from './support/actions';
@@ -26,10 +27,7 @@ function writeNote(id, text, size) {
 }
 
 function writeViews(...children) {
-  return writeNativeModel(
-    { name: 'Ferry' },
-    writeTag('folder', { id: 'views', type: 'diagrams' }, ...children),
-  );
+  return writeNativeModel({ name: 'Ferry' }, writeViewsFolder(...children));
 }
 
 const THREE_VIEWS = writeViews(

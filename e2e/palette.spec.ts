@@ -4,6 +4,7 @@ import {
   writeNativeNode,
   writeNativeView,
   writeTag,
+  writeViewsFolder,
 } from '@/test/fixtures/native-file';
 
 import { getButton, getCanvas, getLabel, openFile, openSample, waitForCanvas } from './support/actions';
@@ -36,9 +37,7 @@ test('the scroll position is kept for the next opening, and reset by a new query
   const content = writeNativeModel(
     {},
     writeTag('folder', { id: 'technology', type: 'technology' }, ...elements),
-    writeTag(
-      'folder',
-      { id: 'views', type: 'diagrams' },
+    writeViewsFolder(
       writeNativeView({ id: 'view', name: 'Hosting' }, writeNativeNode('Note', { id: 'note' })),
     ),
   );

@@ -5,6 +5,7 @@ import {
   writeNativeNode,
   writeNativeView,
   writeTag,
+  writeViewsFolder,
 } from '@/test/fixtures/native-file';
 
 import { getButton, getLabel, openFile } from './support/actions';
@@ -31,9 +32,7 @@ const content = writeNativeModel(
     writeFlow('Mail', 'missing-id'),
     writeFlow('Cargo', 'Depot'),
   ),
-  writeTag(
-    'folder',
-    { id: 'views', type: 'diagrams' },
+  writeViewsFolder(
     writeNativeView(
       { id: 'harbor', name: 'Harbor' },
       writeShape(

@@ -9,13 +9,12 @@ import {
   writeNativeView,
   writeTag,
   writeTextTag,
+  writeViewsFolder,
 } from '@/test/fixtures/native-file';
 
 const repeat = (count, createItem) =>
   Array.from({ length: count }, (_, index) => createItem(index)).join('\n');
 const writeFolder = (name, ...children) => writeTag('folder', { id: name, name }, ...children);
-const writeViewsFolder = (...children) =>
-  writeTag('folder', { id: 'views', name: 'Views', type: 'diagrams' }, ...children);
 
 /** Long names, deep folders, unnamed items, an image, an empty view, an oversized view and warnings. */
 export const IRREGULAR_FILE = {

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { getCenter } from '@/lib/geometry';
+
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
@@ -57,8 +59,7 @@ export function getLabel(page, label) {
 }
 
 export async function getLabelCenter(page, label) {
-  const box = await getLabel(page, label).boundingBox();
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return getCenter(await getLabel(page, label).boundingBox());
 }
 
 export async function tapShape(page, label) {

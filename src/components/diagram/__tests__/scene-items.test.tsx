@@ -1,16 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Svg, { Path, Stop } from 'react-native-svg';
 
-import { buildScene } from '@/lib/diagram/build-scene';
 import { countPrimitiveElements } from '@/lib/export/svg-elements';
-import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { createImage, createNode } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 
 import { Primitives, SceneItems } from '../scene-items';
 
-const IMAGE = { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width: 20, height: 10 };
-
-function createScene(overrides) {
-  return buildScene(createModel({ images: { logo: IMAGE } }), createView({ nodes: [createNode(overrides)] }));
+function createNodeScene(overrides) {
+  return createScene([createNode(overrides)], [], { images: { logo: createImage() } });
 }
 
 function renderInSvg(items, onImageLoad?) {
@@ -27,7 +25,7 @@ function getNativeViews(name) {
 
 describe('SceneItems', () => {
   it('mounts as many elements as countPrimitiveElements reports', () => {
-    const [node] = createScene({ gradientEdge: 'top', label: 'a\nb\nc\nd\ne', imagePath: 'logo' }).nodes;
+    const [node] = createNodeScene({ gradientEdge: 'top', label: 'a\nb\nc\nd\ne', imagePath: 'logo' }).nodes;
     render(renderInSvg([]));
     const rootViewCount = getNativeViews('RNSVG').length;
     screen.rerender(renderInSvg([node]));
@@ -38,7 +36,7 @@ describe('SceneItems', () => {
   });
 
   it('passes one font family without a weight to the native text', () => {
-    render(renderInSvg(createScene({ label: 'Name', isBold: true }).nodes));
+    render(renderInSvg(createNodeScene({ label: 'Name', isBold: true }).nodes));
     expect(getNativeViews('RNSVGText')[0].props.font).toEqual({
       fontFamily: 'Arimo_700Bold',
       fontSize: 12,
@@ -48,7 +46,7 @@ describe('SceneItems', () => {
   });
 
   it('gives each Svg root its own gradient ID', () => {
-    const { nodes } = createScene({ gradientEdge: 'top' });
+    const { nodes } = createNodeScene({ gradientEdge: 'top' });
     render(
       <>
         {renderInSvg(nodes)}
@@ -62,7 +60,7 @@ describe('SceneItems', () => {
 
   it('stretches an image and reports its load', () => {
     const onImageLoad = jest.fn();
-    render(renderInSvg(createScene({ kind: 'image', imagePath: 'logo' }).nodes, onImageLoad));
+    render(renderInSvg(createNodeScene({ kind: 'image', imagePath: 'logo' }).nodes, onImageLoad));
     const [image] = getNativeViews('RNSVGImage');
     fireEvent(image, 'load');
     expect(image.props).toMatchObject({ align: 'none', width: 120, height: 55 });
@@ -70,10 +68,10 @@ describe('SceneItems', () => {
   });
 
   it('does not render an item again when the list changes', () => {
-    const { nodes } = createScene({});
+    const { nodes } = createNodeScene({});
     render(renderInSvg(nodes));
     const { props } = getNativeViews('RNSVGPath')[0];
-    screen.rerender(renderInSvg([...createScene({ id: 'other' }).nodes, ...nodes]));
+    screen.rerender(renderInSvg([...createNodeScene({ id: 'other' }).nodes, ...nodes]));
     expect(getNativeViews('RNSVGPath')[1].props).toBe(props);
   });
 });

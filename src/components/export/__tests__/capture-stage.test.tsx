@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Svg, { Image as SvgImage } from 'react-native-svg';
 
-import { buildScene } from '@/lib/diagram/build-scene';
 import { createPng } from '@/test/fixtures/archive-file';
-import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { createImage, createNode } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 import { PHONE_SIZE, setWindowSize } from '@/test/render-app';
 
 import { CaptureStage } from '../capture-stage';
@@ -11,9 +11,8 @@ import { CaptureStage } from '../capture-stage';
 const HIDDEN = { includeHiddenElements: true };
 
 function renderStage(nodes) {
-  const view = createView({ nodes });
-  const images = { logo: { bytes: createPng(2, 2), mimeType: 'image/png', width: 2, height: 2 } };
-  const scene = buildScene(createModel({ views: [view], images }), view);
+  const images = { logo: createImage({ bytes: createPng(2, 2), width: 2, height: 2 }) };
+  const scene = createScene(nodes, [], { images });
   const onReady = jest.fn();
   setWindowSize(PHONE_SIZE);
   render(<CaptureStage job={{ scene, size: { width: 481, height: 285 } }} onReady={onReady} />);

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PNG } from '@/test/fakes/export-services';
 import { createFakeServices } from '@/test/fakes/services';
 import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
-import { LANDSCAPE_SIZE, pressButton, renderWorkspace } from '@/test/render-app';
+import { LANDSCAPE_SIZE, pressButton, pressKey, renderWorkspace } from '@/test/render-app';
 
 const model = createModel({
   name: 'Ferry',
@@ -191,14 +191,14 @@ describe('rating prompt', () => {
 describe('shortcuts', () => {
   test('Cmd+E opens the panel', async () => {
     const { hardwareKeys } = await renderWorkspace({ model });
-    act(() => void hardwareKeys.press('e', { hasCommand: true }));
+    pressKey(hardwareKeys, 'e', { hasCommand: true });
     expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
 
   test('Cmd+P prints the view once on paper of its orientation', async () => {
     const { hardwareKeys, printer } = await renderWorkspace({ model });
-    act(() => void hardwareKeys.press('p', { hasCommand: true }));
-    act(() => void hardwareKeys.press('p', { hasCommand: true }));
+    pressKey(hardwareKeys, 'p', { hasCommand: true });
+    pressKey(hardwareKeys, 'p', { hasCommand: true });
     await waitUntilClosed();
     expect(printer.jobs.map((job) => job.page.size)).toEqual([{ width: 842, height: 595 }]);
   });

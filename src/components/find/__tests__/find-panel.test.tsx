@@ -2,9 +2,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { toScreenRect } from '@/lib/diagram/viewport';
 import { containsRect, getCenter } from '@/lib/geometry';
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { createElement, createModel, createNode, createView } from '@/test/fixtures/model-builder';
-import { LANDSCAPE_SIZE, PHONE_SIZE, pressButton, renderWorkspace, WIDE_SIZE } from '@/test/render-app';
+import {
+  getWorkspace,
+  LANDSCAPE_SIZE,
+  PHONE_SIZE,
+  pressButton,
+  pressKey,
+  renderWorkspace,
+  WIDE_SIZE,
+} from '@/test/render-app';
 
 const elements = [
   { id: 'customer', name: 'Customer' },
@@ -36,24 +43,17 @@ const model = createModel({
   ],
 });
 
-const onRender = jest.fn();
-const getState = () => onRender.mock.lastCall[0];
 const getField = () => screen.getByRole('searchbox', { name: 'Find in view' });
 const typeQuery = (text) => fireEvent.changeText(getField(), text);
 
-function StateProbe() {
-  onRender({ ...useWorkspace(), actions: useWorkspaceActions() });
-  return null;
-}
-
 async function openFind(windowSize = PHONE_SIZE) {
-  const services = await renderWorkspace({ model, windowSize, children: <StateProbe /> });
+  const services = await renderWorkspace({ model, windowSize });
   pressButton('Find in view');
   return services;
 }
 
 function getScreenRect(diagramRect) {
-  const { camera, frame } = getState();
+  const { camera, frame } = getWorkspace();
   return toScreenRect(diagramRect, camera.viewport, frame.size);
 }
 
@@ -63,9 +63,9 @@ describe('stepping', () => {
     typeQuery('order');
     expect(screen.getByText('1 of 4')).toBeTruthy();
     pressButton('Previous match');
-    expect(getState().selectedItem.id).toBe('n4');
+    expect(getWorkspace().selectedItem.id).toBe('n4');
     pressButton('Next match');
-    expect(getState().selectedItem.id).toBe('n1');
+    expect(getWorkspace().selectedItem.id).toBe('n1');
   });
 
   it('steps on Enter without closing the keyboard', async () => {
@@ -78,9 +78,9 @@ describe('stepping', () => {
 
   it('opens and steps with the keyboard shortcuts', async () => {
     const { hardwareKeys } = await renderWorkspace({ model });
-    act(() => void hardwareKeys.press('f', { hasCommand: true }));
+    pressKey(hardwareKeys, 'f', { hasCommand: true });
     typeQuery('order');
-    act(() => void hardwareKeys.press('g', { hasCommand: true, hasShift: true }));
+    pressKey(hardwareKeys, 'g', { hasCommand: true, hasShift: true });
     expect(screen.getByText('4 of 4')).toBeTruthy();
   });
 
@@ -88,7 +88,7 @@ describe('stepping', () => {
     await openFind();
     typeQuery('tracking');
     typeQuery('trackinx');
-    expect(getState().selectedItem).toBeNull();
+    expect(getWorkspace().selectedItem).toBeNull();
     typeQuery('order');
     expect(screen.getByText('3 of 4')).toBeTruthy();
   });
@@ -96,7 +96,7 @@ describe('stepping', () => {
   it('makes a selected match current', async () => {
     await openFind();
     typeQuery('order');
-    act(() => getState().actions.selectItem('n3'));
+    act(() => getWorkspace().actions.selectItem('n3'));
     expect(screen.getByText('3 of 4')).toBeTruthy();
   });
 
@@ -104,9 +104,9 @@ describe('stepping', () => {
     await openFind();
     typeQuery('order');
     pressButton('Next match');
-    act(() => getState().actions.clearSelection());
+    act(() => getWorkspace().actions.clearSelection());
     pressButton('Next match');
-    expect(getState().selectedItem.id).toBe('n3');
+    expect(getWorkspace().selectedItem.id).toBe('n3');
   });
 
   it('announces the current match', async () => {
@@ -131,7 +131,7 @@ describe('viewport', () => {
       typeQuery('tracking');
       act(() => softKeyboard.setHeight(keyboardHeight));
 
-      const { selectedItem, camera, frame } = getState();
+      const { selectedItem, camera, frame } = getWorkspace();
       const matchRect = getScreenRect(selectedItem.bounds);
       expect(matchRect.y + matchRect.height).toBeLessThan(size.height - keyboardHeight - barHeight);
       expect(containsRect(frame.visibleRect, matchRect)).toBe(true);
@@ -143,29 +143,29 @@ describe('viewport', () => {
   it('shows the label of a match that is larger than the screen', async () => {
     await openFind();
     typeQuery('back office');
-    const { selectedItem, frame } = getState();
+    const { selectedItem, frame } = getWorkspace();
     expect(containsRect(frame.visibleRect, getScreenRect(selectedItem.labelBounds))).toBe(true);
   });
 
   it('keeps the selection and the viewport on close', async () => {
     await openFind();
     typeQuery('tracking');
-    const { viewport } = getState().camera;
+    const { viewport } = getWorkspace().camera;
     pressButton('Close Find');
-    expect(getState().camera.viewport).toEqual(viewport);
-    expect(getState().selectedItem.id).toBe('n3');
+    expect(getWorkspace().camera.viewport).toEqual(viewport);
+    expect(getWorkspace().selectedItem.id).toBe('n3');
   });
 
   it('restores the earlier viewport and selection on close without a match', async () => {
-    await renderWorkspace({ model, children: <StateProbe /> });
-    act(() => getState().actions.selectItem('n0'));
-    act(() => getState().actions.moveViewport({ x: 300, y: 200, zoom: 0.5 }));
+    await renderWorkspace({ model });
+    act(() => getWorkspace().actions.selectItem('n0'));
+    act(() => getWorkspace().actions.moveViewport({ x: 300, y: 200, zoom: 0.5 }));
     pressButton('Find in view');
     typeQuery('tracking');
     typeQuery('trackinx');
     pressButton('Close Find');
-    expect(getState().camera.viewport).toEqual({ x: 300, y: 200, zoom: 0.5 });
-    expect(getState().selectedItem.id).toBe('n0');
+    expect(getWorkspace().camera.viewport).toEqual({ x: 300, y: 200, zoom: 0.5 });
+    expect(getWorkspace().selectedItem.id).toBe('n0');
   });
 });
 
@@ -187,9 +187,9 @@ describe('query', () => {
   it('runs again on another view', async () => {
     await openFind();
     typeQuery('order');
-    act(() => getState().actions.openView('second'));
+    act(() => getWorkspace().actions.openView('second'));
     expect(screen.getByText('1 of 1')).toBeTruthy();
-    expect(getState().selectedItem.id).toBe('other');
+    expect(getWorkspace().selectedItem.id).toBe('other');
   });
 
   it('goes to the palette if nothing matches', async () => {
@@ -228,7 +228,7 @@ describe('current match row', () => {
     await openFind();
     typeQuery('intake');
     pressButton('1 of 1, Order intake, Business Process');
-    expect(getState().subjects).toEqual([{ kind: 'concept', id: 'intake' }]);
+    expect(getWorkspace().subjects).toEqual([{ kind: 'concept', id: 'intake' }]);
     pressButton('Close');
     expect(getField().props.autoFocus).toBe(false);
   });
@@ -238,7 +238,7 @@ describe('current match row', () => {
     typeQuery('order');
     pressButton('1 of 4, Order placement, Business Service');
     pressButton('Next match');
-    expect(getState().subjects).toEqual([{ kind: 'concept', id: 'intake' }]);
+    expect(getWorkspace().subjects).toEqual([{ kind: 'concept', id: 'intake' }]);
   });
 });
 
@@ -257,9 +257,9 @@ describe('match list', () => {
     const { hardwareKeys } = await openFind();
     typeQuery('order');
     pressButton('Show all matches');
-    act(() => void hardwareKeys.press('Escape'));
-    expect(getState().visiblePanels).toEqual(['find']);
-    act(() => void hardwareKeys.press('Escape'));
-    expect(getState().visiblePanels).toEqual([]);
+    pressKey(hardwareKeys, 'Escape');
+    expect(getWorkspace().visiblePanels).toEqual(['find']);
+    pressKey(hardwareKeys, 'Escape');
+    expect(getWorkspace().visiblePanels).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { MAX_FILE_BYTES } from '@/lib/formats/read-error';
 import { PROGRESS_DELAY_MS } from '@/lib/library/open-flow';
 import { createFakeServices, createFakeSourceFile } from '@/test/fakes/services';
 import { createModelSource, createPendingSource, writeModelWithViews } from '@/test/fixtures/library';
+import { pressKey } from '@/test/render-app';
 import { advanceTime, launchApp, listRouteNames, pressControl } from '@/test/render-routes';
 
 async function pickFile(services, source) {
@@ -17,8 +18,8 @@ async function emitIncomingFile(services, source) {
   await advanceTime();
 }
 
-async function pressKey(services, key, modifiers) {
-  act(() => void services.hardwareKeys.press(key, modifiers));
+async function pressKeyAndSettle(services, key, modifiers) {
+  pressKey(services.hardwareKeys, key, modifiers);
   await advanceTime();
 }
 
@@ -37,7 +38,7 @@ describe('opening', () => {
   it('shows the last view again when the model is reopened', async () => {
     const services = await launchApp();
     await pickFile(services, createModelSource('Ferry'));
-    await pressKey(services, 'PageDown');
+    await pressKeyAndSettle(services, 'PageDown');
     await pressControl('Home');
 
     await pressControl(/^Ferry,/);
@@ -50,7 +51,7 @@ describe('opening', () => {
     await pickFile(services, createModelSource('Ferry'));
     services.filePicker.nextFile = createModelSource('Depot');
 
-    await pressKey(services, 'o', { hasCommand: true });
+    await pressKeyAndSettle(services, 'o', { hasCommand: true });
 
     expectWorkspace('Depot 1');
   });
@@ -175,7 +176,7 @@ describe('a hand-off', () => {
     await emitIncomingFile(services, createModelSource('Ferry'));
 
     await emitIncomingFile(services, createFakeSourceFile('bad.xml', '<html></html>'));
-    await pressKey(services, 'Escape');
+    await pressKeyAndSettle(services, 'Escape');
 
     expectWorkspace('Ferry 1');
   });

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import {
   createConnection,
   createElement,
@@ -10,7 +9,7 @@ import {
   createRelationship,
   createView,
 } from '@/test/fixtures/model-builder';
-import { pressButton, renderWorkspace } from '@/test/render-app';
+import { getWorkspace, pressButton, renderWorkspace } from '@/test/render-app';
 
 const model = createModel({
   folders: [
@@ -40,17 +39,10 @@ const model = createModel({
   ],
 });
 
-const onRender = jest.fn();
-const getState = () => onRender.mock.lastCall[0];
 const getField = () => screen.getByRole('searchbox', { name: 'Search the model' });
 
-function StateProbe() {
-  onRender({ ...useWorkspace(), actions: useWorkspaceActions() });
-  return null;
-}
-
 async function searchFor(text, options = {}) {
-  const services = await renderWorkspace({ model, children: <StateProbe />, ...options });
+  const services = await renderWorkspace({ model, ...options });
   pressButton('Search the model');
   fireEvent.changeText(getField(), text);
   return services;
@@ -62,11 +54,11 @@ async function chooseResult(name) {
 
 describe('results', () => {
   it('are the visited views without a query', async () => {
-    await renderWorkspace({ model, children: <StateProbe /> });
-    act(() => getState().actions.openView('integration'));
+    await renderWorkspace({ model });
+    act(() => getWorkspace().actions.openView('integration'));
     pressButton('Search the model');
     await chooseResult('Overview, 1 shape');
-    expect(getState().view.id).toBe('overview');
+    expect(getWorkspace().view.id).toBe('overview');
   });
 
   it('are pending, not empty, until the model is indexed', async () => {
@@ -113,8 +105,8 @@ describe('results', () => {
   });
 
   it('have exactly the value of a pressed property row', async () => {
-    await renderWorkspace({ model, children: <StateProbe /> });
-    act(() => getState().actions.showProperties({ kind: 'concept', id: 'record' }));
+    await renderWorkspace({ model });
+    act(() => getWorkspace().actions.showProperties({ kind: 'concept', id: 'record' }));
     pressButton(/System.*CRM-01/);
     await screen.findByText('Property · System = CRM-01');
     expect(screen.queryByText('Archive')).toBeNull();
@@ -125,19 +117,19 @@ describe('choosing', () => {
   it('an element prefers the current view', async () => {
     await searchFor('web shop', { lastViewId: 'integration' });
     await chooseResult(/^Web shop/);
-    expect([getState().view.id, getState().selectedItem.id]).toEqual(['integration', 'n2']);
+    expect([getWorkspace().view.id, getWorkspace().selectedItem.id]).toEqual(['integration', 'n2']);
   });
 
   it('a relationship opens a view and selects its connection', async () => {
     await searchFor('crm sync');
     await chooseResult(/^Web shop → Customer record/);
-    expect([getState().view.id, getState().selectedItem.id]).toEqual(['integration', 'line']);
+    expect([getWorkspace().view.id, getWorkspace().selectedItem.id]).toEqual(['integration', 'line']);
   });
 
   it('an element on no view opens its properties', async () => {
     await searchFor('archive');
     await chooseResult(/^Archive/);
-    expect(getState()).toMatchObject({
+    expect(getWorkspace()).toMatchObject({
       view: { id: 'overview' },
       visiblePanels: ['properties'],
       subjects: [{ kind: 'concept', id: 'archive' }],
@@ -149,6 +141,6 @@ describe('choosing', () => {
     await screen.findByText('Views');
     fireEvent.changeText(getField(), 'customer');
     fireEvent(getField(), 'submitEditing');
-    await waitFor(() => expect(getState().selectedItem?.id).toBe('n3'));
+    await waitFor(() => expect(getWorkspace().selectedItem?.id).toBe('n3'));
   });
 });

@@ -1,34 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
 
-import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { createElement, createModel, createNode, createView } from '@/test/fixtures/model-builder';
 import { orderModel } from '@/test/fixtures/order-model';
-import { pressButton, renderWorkspace } from '@/test/render-app';
-
-let workspace;
-let actions;
-
-function WorkspaceProbe() {
-  const current = [useWorkspace(), useWorkspaceActions()];
-  useEffect(() => void ([workspace, actions] = current));
-  return null;
-}
+import { getWorkspace, pressButton, renderWorkspace } from '@/test/render-app';
 
 async function openItem(itemId, model = orderModel) {
-  const services = await renderWorkspace({ model, children: <WorkspaceProbe /> });
-  act(() => actions.activateItem(itemId));
+  const services = await renderWorkspace({ model });
+  act(() => getWorkspace().actions.activateItem(itemId));
   return services;
 }
 
 async function openViewProperties() {
-  await renderWorkspace({ model: orderModel, children: <WorkspaceProbe /> });
+  await renderWorkspace({ model: orderModel });
   pressButton('Properties of Overview');
 }
 
 const expectTitle = (name) => expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const getSelection = () => [workspace.view.id, workspace.selectedItem?.id];
+const getSelection = () => [getWorkspace().view.id, getWorkspace().selectedItem?.id];
 
 describe('an element', () => {
   it('shows its name, type, specialization, documentation and relationships', async () => {
@@ -60,7 +49,7 @@ describe('an element', () => {
   it('opens the palette from a property', async () => {
     await openItem('packing-node');
     pressButton('Owner: Logistics');
-    expect(workspace.visiblePanels).toEqual(['palette']);
+    expect(getWorkspace().visiblePanels).toEqual(['palette']);
   });
 
   it('expands and collapses long documentation', async () => {
@@ -86,11 +75,11 @@ describe('a relationship row', () => {
 
   it('changes only the panel if the other end is elsewhere, and says so', async () => {
     await openItem('packing-node');
-    const { camera } = workspace;
+    const { camera } = getWorkspace();
     pressButton('Stock, Served by');
     expectTitle('Stock');
     expectText('Not on this view');
-    expect([...getSelection(), workspace.camera]).toEqual(['overview', 'packing-node', camera]);
+    expect([...getSelection(), getWorkspace().camera]).toEqual(['overview', 'packing-node', camera]);
   });
 
   it('says that the other end is on no view', async () => {
@@ -129,14 +118,18 @@ describe('a view row', () => {
 describe("the panel's Back", () => {
   it('restores the previous subject with its view, selection and viewport', async () => {
     await openItem('packing-node');
-    const { viewport } = workspace.camera;
+    const { viewport } = getWorkspace().camera;
     pressButton('Stock, Served by');
     pressButton('Go to a view');
     expect(getSelection()).toEqual(['detail', 'stock-1']);
     pressButton('Previous properties');
     pressButton('Previous properties');
     expectTitle('Packing');
-    expect([...getSelection(), workspace.camera.viewport]).toEqual(['overview', 'packing-node', viewport]);
+    expect([...getSelection(), getWorkspace().camera.viewport]).toEqual([
+      'overview',
+      'packing-node',
+      viewport,
+    ]);
     expect(screen.queryByRole('button', { name: 'Previous properties' })).toBeNull();
   });
 
@@ -153,14 +146,14 @@ describe('a view', () => {
   it('starts presenting', async () => {
     await openViewProperties();
     pressButton('Present');
-    expect(workspace.isPresenting).toBe(true);
+    expect(getWorkspace().isPresenting).toBe(true);
   });
 
   it('opens a referenced view with its properties', async () => {
     await openViewProperties();
     pressButton('Detail, View reference');
     expectTitle('Detail');
-    expect(workspace.view.id).toBe('detail');
+    expect(getWorkspace().view.id).toBe('detail');
   });
 });
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { Themes } from '@/constants/theme';
 import { createFakeServices } from '@/test/fakes/services';
+import { pressKey } from '@/test/render-app';
 import { advanceTime, launchApp, listRouteNames, pressControl } from '@/test/render-routes';
 
 async function openSettings(services = createFakeServices()) {
@@ -55,7 +56,7 @@ describe('the main screen', () => {
     const services = await openSettings();
     await pressControl('Keyboard shortcuts');
 
-    act(() => void services.hardwareKeys.press('Escape'));
+    pressKey(services.hardwareKeys, 'Escape');
     await advanceTime();
 
     expect(listRouteNames()).toEqual(['index', 'settings/index']);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createElement, createModel, createNode, createView } from '@/test/fixtures/model-builder';
-import { pressButton, renderWorkspace, WIDE_SIZE } from '@/test/render-app';
+import { pressButton, pressKey, renderWorkspace, WIDE_SIZE } from '@/test/render-app';
 
 const model = createModel({
   elements: [
@@ -22,7 +22,6 @@ const model = createModel({
   ],
 });
 
-const pressKey = (services, key, modifiers?) => act(() => void services.hardwareKeys.press(key, modifiers));
 const getCanvas = () => screen.getByTestId('canvas');
 const performAction = (actionName) =>
   fireEvent(getCanvas(), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -99,8 +98,8 @@ describe('Present', () => {
 
   it('goes to the next view on Page Down', async () => {
     const services = await renderWorkspace({ model });
-    pressKey(services, 'p');
-    pressKey(services, 'PageDown');
+    pressKey(services.hardwareKeys, 'p');
+    pressKey(services.hardwareKeys, 'PageDown');
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 });
@@ -108,19 +107,19 @@ describe('Present', () => {
 describe('keys', () => {
   it('zoom to 100%', async () => {
     const services = await renderWorkspace({ model });
-    pressKey(services, '0', { hasCommand: true });
+    pressKey(services.hardwareKeys, '0', { hasCommand: true });
     expect(screen.getByText('100%')).toBeOnTheScreen();
   });
 
   it('toggle the grid', async () => {
     const services = await renderWorkspace({ model });
-    pressKey(services, 'g');
+    pressKey(services.hardwareKeys, 'g');
     expect(screen.getByTestId('grid')).toBeOnTheScreen();
   });
 
   it('toggle the minimap', async () => {
     const services = await renderWorkspace({ model });
-    pressKey(services, 'm');
+    pressKey(services.hardwareKeys, 'm');
     expect(screen.queryByRole('img', { name: 'Minimap' })).toBeNull();
   });
 });
@@ -132,7 +131,7 @@ it("Android's Back closes the panel, clears the selection, steps back and then l
     act(() => void (isHandled = services.backButton.press()));
     return isHandled;
   };
-  pressKey(services, 'PageUp');
+  pressKey(services.hardwareKeys, 'PageUp');
   performAction('increment');
   performAction('activate');
 

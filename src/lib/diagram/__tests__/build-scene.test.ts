@@ -10,12 +10,9 @@ import {
   createNode,
   createView,
 } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 
 import { buildScene, getScene } from '../build-scene';
-
-function buildSceneOf(nodes, connections = [], elements = []) {
-  return buildScene(createModel({ elements }), createView({ nodes, connections }));
-}
 
 function createGroup(overrides) {
   return createNode({ kind: 'group', width: 200, height: 100, ...overrides });
@@ -24,12 +21,12 @@ function createGroup(overrides) {
 describe('buildScene', () => {
   it('adds the offsets of all ancestors', () => {
     const inner = createGroup({ id: 'inner', x: 10, y: 20, children: [createNode({ x: 1, y: 2 })] });
-    const scene = buildSceneOf([createGroup({ id: 'outer', x: 100, y: 200, children: [inner] })]);
+    const scene = createScene([createGroup({ id: 'outer', x: 100, y: 200, children: [inner] })]);
     expect(scene.itemsById.get('node')).toMatchObject({ parentId: 'inner', bounds: { x: 111, y: 222 } });
   });
 
   it('paints a parent before its children, and these before its next sibling', () => {
-    const scene = buildSceneOf([
+    const scene = createScene([
       createGroup({ id: 'first', children: [createNode({ id: 'child' })] }),
       createNode({ id: 'last' }),
     ]);
@@ -37,7 +34,7 @@ describe('buildScene', () => {
   });
 
   it('clips a child that overflows its parent', () => {
-    const [, child] = buildSceneOf([
+    const [, child] = createScene([
       createGroup({ id: 'group', children: [createNode({ x: 150, label: 'Text' })] }),
     ]).nodes;
     const expectedClip = { x: 150, y: 0, width: 50, height: 55 };
@@ -46,33 +43,30 @@ describe('buildScene', () => {
   });
 
   it('does not clip a child inside its parent', () => {
-    const [, child] = buildSceneOf([
+    const [, child] = createScene([
       createGroup({ id: 'group', children: [createNode({ label: 'Text' })] }),
     ]).nodes;
     expect(child.primitives.map((primitive) => primitive.clip)).toEqual([undefined, undefined]);
   });
 
   it('neither draws nor makes room for a child outside its parent', () => {
-    const scene = buildSceneOf([createGroup({ id: 'group', children: [createNode({ x: 5000 })] })]);
+    const scene = createScene([createGroup({ id: 'group', children: [createNode({ x: 5000 })] })]);
     expect(scene.nodes[1].primitives).toEqual([]);
     expect(scene.bounds).toEqual({ x: -20, y: -20, width: 240, height: 140 });
   });
 
   it('includes connections in its bounds', () => {
     const nodes = [createNode({ id: 'source-node' }), createNode({ id: 'target-node', x: 300 })];
-    const { bounds } = buildSceneOf(nodes, [createConnection({ bendpoints: [{ x: 200, y: 500 }] })]);
+    const { bounds } = createScene(nodes, [createConnection({ bendpoints: [{ x: 200, y: 500 }] })]);
     expect(bounds.y + bounds.height).toBeGreaterThanOrEqual(520);
   });
 
   it('gives an empty view an area', () => {
-    expect(buildSceneOf([]).bounds).toEqual({ x: 0, y: 0, width: 400, height: 300 });
+    expect(createScene([]).bounds).toEqual({ x: 0, y: 0, width: 400, height: 300 });
   });
 
   it('finds the first node of a repeated ID', () => {
-    const scene = buildSceneOf([
-      createNode({ id: '__proto__', x: 1 }),
-      createNode({ id: '__proto__', x: 2 }),
-    ]);
+    const scene = createScene([createNode({ id: '__proto__', x: 1 }), createNode({ id: '__proto__', x: 2 })]);
     expect(scene.itemsById.get('__proto__').bounds.x).toBe(1);
   });
 
@@ -90,7 +84,9 @@ describe('buildScene', () => {
     fc.assert(
       fc.property(fc.constantFrom(...ELEMENT_TYPES), style, (type, overrides) => {
         const node = createNode({ refId: 'element', ...overrides });
-        const svg = sceneToSvg(buildSceneOf([node], [], [createElement({ type, name: 'Two words' })]));
+        const svg = sceneToSvg(
+          createScene([node], [], { elements: [createElement({ type, name: 'Two words' })] }),
+        );
         expect(svg).not.toMatch(/NaN|Infinity|\de[+-]\d|(width|height)="-/);
       }),
       { numRuns: 1000 },

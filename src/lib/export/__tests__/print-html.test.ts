@@ -1,29 +1,31 @@
 import { expect, test } from 'vitest';
 
-import { buildScene } from '@/lib/diagram/build-scene';
-import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { createNode } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 
 import { createPrintHtml, getPaperSize } from '../print-html';
 import { createPaperPage, createViewPage } from '../print-page';
 
 const readFont = async () => Uint8Array.of(1, 2, 3);
 
-function createScene(node) {
-  const view = createView({ nodes: [createNode({ label: 'Note', ...node })] });
-  return buildScene(createModel({ views: [view] }), view);
+function createNoteScene(node) {
+  return createScene([createNode({ label: 'Note', ...node })]);
 }
 
 function createTitledPage(title, node = {}) {
   const heading = { title, folderPath: title, pageLabel: '1 of 1' };
-  return createPaperPage(createScene(node), { heading, emptyMessage: '', idPrefix: 'page' });
+  return createPaperPage(createNoteScene(node), { heading, emptyMessage: '', idPrefix: 'page' });
 }
 
 test('gives a single view a page of its own proportions', () => {
-  expect(createViewPage(createScene({ width: 760, height: 360 })).size).toEqual({ width: 600, height: 300 });
+  expect(createViewPage(createNoteScene({ width: 760, height: 360 })).size).toEqual({
+    width: 600,
+    height: 300,
+  });
 });
 
 test('keeps the paper of a huge view within the page size limit of PDF', () => {
-  const page = createViewPage(createScene({ width: 99_960, height: 49_960 }));
+  const page = createViewPage(createNoteScene({ width: 99_960, height: 49_960 }));
   expect(page.size.width / page.size.height).toBeCloseTo(2);
   expect(getPaperSize([page]).width).toBeLessThanOrEqual(14_400);
 });
@@ -52,7 +54,7 @@ test('wraps a long title instead of running off the page', () => {
 });
 
 test('embeds each font face in use once', async () => {
-  const page = createViewPage(createScene({ isItalic: true }));
+  const page = createViewPage(createNoteScene({ isItalic: true }));
   const html = await createPrintHtml([page, page], readFont);
   expect(html.match(/font-weight: \w+;\s+font-style: \w+/g)).toEqual([
     'font-weight: normal;\n  font-style: italic',

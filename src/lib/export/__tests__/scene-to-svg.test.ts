@@ -1,15 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildScene } from '@/lib/diagram/build-scene';
-import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { createImage, createNode } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 
 import { sceneToSvg } from '../scene-to-svg';
 
-const IMAGE = { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width: 20, height: 10 };
-
 function createSvg(nodeOverrides, options) {
   const nodes = nodeOverrides.map((overrides, index) => createNode({ id: `node-${index}`, ...overrides }));
-  return sceneToSvg(buildScene(createModel({ images: { logo: IMAGE } }), createView({ nodes })), options);
+  return sceneToSvg(createScene(nodes, [], { images: { logo: createImage() } }), options);
 }
 
 describe('sceneToSvg', () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildScene } from '@/lib/diagram/build-scene';
 import { countPrimitiveElements } from '@/lib/export/svg-elements';
-import { createModel, createNode, createView } from '@/test/fixtures/model-builder';
+import { createImage, createNode } from '@/test/fixtures/model-builder';
+import { createScene } from '@/test/fixtures/scene-builder';
 
 import { createThumbnail, getThumbnailCrop, MAX_THUMBNAIL_ELEMENT_COUNT, parseThumbnail } from '../thumbnail';
 
@@ -18,9 +18,8 @@ function createNote(index, overrides = {}) {
   });
 }
 
-function drawNodes(nodes, images = new Map()) {
-  const view = createView({ nodes });
-  return createThumbnail(buildScene({ ...createModel({ views: [view] }), images }, view));
+function drawNodes(nodes, images = {}) {
+  return createThumbnail(createScene(nodes, [], { images }));
 }
 
 const createNotes = (count) => Array.from({ length: count }, (_, index) => createNote(index));
@@ -55,16 +54,10 @@ describe('createThumbnail', () => {
   });
 
   it('keeps a small image and omits a large one', () => {
-    const createImage = (byteCount) => ({
-      bytes: new Uint8Array(byteCount),
-      mimeType: 'image/png',
-      width: 8,
-      height: 8,
-    });
-    const images = new Map([
-      ['large', createImage(500_000)],
-      ['small', createImage(100)],
-    ]);
+    const images = {
+      large: createImage({ bytes: new Uint8Array(500_000), width: 8, height: 8 }),
+      small: createImage({ bytes: new Uint8Array(100), width: 8, height: 8 }),
+    };
     const nodes = ['large', 'small'].map((imagePath, index) =>
       createNote(index, { kind: 'image', imagePath }),
     );

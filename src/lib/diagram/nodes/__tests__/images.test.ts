@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { createImage } from '@/test/fixtures/model-builder';
+
 import { buildTestElement, buildTestNode } from './build-test-node';
 
 function createImages(width = 20, height = 10) {
-  return { images: { logo: { bytes: new Uint8Array([1, 2, 3]), mimeType: 'image/png', width, height } } };
+  return { images: { logo: createImage({ width, height }) } };
 }
 
 function buildWithImage(overrides, type = 'Node', images = createImages()) {
