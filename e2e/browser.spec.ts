@@ -61,7 +61,7 @@ function expectRows(page, expectedLabels) {
   return expect.poll(getLabels).toEqual(expectedLabels);
 }
 
-test('acceptance 3: an exchange file has views by folder, and elements by layer and type @wide', async ({
+test('acceptance check 3: an exchange file has views by folder, and elements by layer and type @wide', async ({
   page,
 }) => {
   await openFile(page, createFile(['Step 10', 'Step 2']));

@@ -24,7 +24,9 @@ async function countCommits(page) {
   return () => page.evaluate('window.commitCount');
 }
 
-test('acceptance 7: a view reference opens its view, and Back and Forward return @wide', async ({ page }) => {
+test('acceptance check 7: a view reference opens its view, and Back and Forward return @wide', async ({
+  page,
+}) => {
   await openSample(page);
   await tapShape(page, 'Capability map');
   await expectCurrentView(page, 'Capability map');

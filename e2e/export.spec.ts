@@ -65,7 +65,7 @@ function readPixel(page, pngBytes, x, y) {
   );
 }
 
-test('check 10: all views of a 3-view model give a 3-page PDF with selectable text @wide', async ({
+test('acceptance check 10: all views of a 3-view model give a 3-page PDF with selectable text @wide', async ({
   page,
 }) => {
   await openFile(page, { name: 'ferry.archimate', content: THREE_VIEWS });
@@ -80,7 +80,7 @@ test('check 10: all views of a 3-view model give a 3-page PDF with selectable te
   ]);
 });
 
-test('check 11: the rating prompt shows after the first print only', async ({ page }) => {
+test('acceptance check 11: the rating prompt shows after the first print only', async ({ page }) => {
   const events = [];
   page.on(
     'console',
@@ -126,7 +126,7 @@ test('a PNG has the announced size, a white background and the images of the vie
 });
 
 test.describe('the HTML for expo-print, printed by Chromium', () => {
-  test('check 10: has one page per view, with Cyrillic and Japanese text', async ({ context }) => {
+  test('acceptance check 10: has one page per view, with Cyrillic and Japanese text', async ({ context }) => {
     const { bytes, sheetCounts } = await createPhonePdf(context, await createJob('allViews', THREE_VIEWS));
     expect(sheetCounts).toEqual([1, 1, 1]);
     expect(await readPageTexts(bytes)).toEqual([

@@ -13,7 +13,9 @@ test.beforeEach(async ({ page }) => {
   await expect(getField(page)).toBeFocused();
 });
 
-test('9: "order" shows "1 of 4", and Next cycles through the four shapes @wide', async ({ page }) => {
+test('acceptance check 9: "order" shows "1 of 4", and Next cycles through the four shapes @wide', async ({
+  page,
+}) => {
   await page.keyboard.type('order');
 
   for (const index of [0, 1, 2, 3, 0]) {

@@ -5,7 +5,7 @@ import { chooseExport, downloadExport } from './support/export-actions';
 import { readPageTexts } from './support/phone-pdf';
 import { expect, test } from './support/test';
 
-test('check 12: opening, browsing and exporting work offline and make no request', async ({
+test('acceptance check 12: opening, browsing and exporting work offline and make no request', async ({
   page,
   context,
 }) => {

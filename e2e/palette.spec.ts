@@ -14,7 +14,7 @@ function getField(page) {
   return page.getByRole('searchbox', { name: 'Search the model' });
 }
 
-test('8: "crm-01" lists the element with that property value, and choosing it opens its view @wide', async ({
+test('acceptance check 8: "crm-01" lists the element with that property value, and choosing it opens its view @wide', async ({
   page,
 }) => {
   await openSample(page);

@@ -27,7 +27,7 @@ async function scrollToRow(page, row) {
   }).toPass({ intervals: [0] });
 }
 
-test('acceptance 6: a shape highlights its connections, and its views open with it selected @wide', async ({
+test('acceptance check 6: a shape highlights its connections, and its views open with it selected @wide', async ({
   page,
 }) => {
   await openSample(page);

@@ -14,12 +14,19 @@ test('the theme and the canvas defaults apply at once and survive a restart @wid
   await expect(page.getByRole('switch', { name: 'Show grid' })).toBeChecked();
 });
 
-test('the language survives a restart', async ({ page }) => {
+test('the chosen language applies at once and survives a restart', async ({ page }) => {
   await getButton(page, 'Settings').click();
   await getButton(page, 'Language, System').click();
-  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await page.getByRole('radio', { name: 'Українська' }).click();
 
+  await expect(page.getByRole('heading', { name: 'Мова' })).toBeVisible();
+  await getButton(page, 'Назад').click();
+  await expect(page.getByRole('heading', { name: 'Налаштування' })).toBeVisible();
+
+  await page.goto('/');
+  await getButton(page, 'Налаштування').click();
+
+  await getButton(page, 'Мова, Українська').click();
   await page.reload();
-
-  await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Українська' })).toBeChecked();
 });

@@ -49,7 +49,7 @@ const content = writeNativeModel(
   ),
 );
 
-test('acceptance 4: a relationship to a missing ID is reported, and the other connections are drawn', async ({
+test('acceptance check 4: a relationship to a missing ID is reported, and the other connections are drawn', async ({
   page,
 }) => {
   await openFile(page, { name: 'harbor.archimate', content });

@@ -27,7 +27,7 @@ const MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
   </folder>
 </archimate:model>`;
 
-it("draws an archive's image inside its node", async () => {
+it("acceptance check 2: an archive's image is drawn inside its node", async () => {
   const archive = zipSync({
     'model.xml': strToU8(MODEL_XML),
     'images/logo.png': Buffer.from(PNG_BASE64, 'base64'),

@@ -18,7 +18,7 @@ function buildPrimitives(relationship, shapes = ROW) {
   return buildLine(shapes, { relationship }).primitives;
 }
 
-it('draws a composition and a flow with their ends and dashes (acceptance check 5)', () => {
+it('acceptance check 5: a composition and a flow are drawn with their ends and dashes', () => {
   const shapes = { ...ROW, c: createShape(300, 150) };
   const [composition, flow] = buildLines(shapes, [
     { relationship: { type: 'composition' } },
