@@ -145,8 +145,11 @@ describe('Android', () => {
     });
   });
 
-  test('the app runs in any orientation and window size, and without a touchscreen', () => {
+  test('the app runs in any orientation and window size', () => {
     expect(readActivity()).toMatchObject({ screenOrientation: 'unspecified', resizeableActivity: 'true' });
+  });
+
+  test('the app needs no touchscreen', () => {
     expect(readManifest()['uses-feature']).toEqual([
       { name: 'android.hardware.touchscreen', required: 'false' },
     ]);

@@ -120,15 +120,23 @@ describe('incoming files', () => {
     expect(files).toEqual([]);
   });
 
-  test('reports an inaccessible file when it is read, and releases it without an error', async () => {
+  test('reports an inaccessible file when it is read', async () => {
     sendIncomingFile('a.xml').delete();
     const [file] = collectFiles();
     await expect(file.readBytes()).rejects.toThrow();
+  });
+
+  test('releases an inaccessible file without an error', async () => {
+    sendIncomingFile('a.xml').delete();
+    const [file] = collectFiles();
     await expect(file.release()).resolves.toBeUndefined();
   });
 
-  test('keeps the current route, and starts on Home after a launch', () => {
+  test('keeps the current route while the app runs', () => {
     expect(redirectSystemPath({ path: 'content://mail/1', initial: false })).toBeNull();
+  });
+
+  test('starts on Home after a launch', () => {
     expect(redirectSystemPath({ path: 'content://mail/1', initial: true })).toBe('/');
   });
 });
