@@ -57,8 +57,6 @@ const dark: ThemeColors = {
 
 export const Themes = { terracotta, light, dark } as const;
 
-type ThemeName = keyof typeof Themes;
-
 /** Colors for marks on a diagram, which has a light background in every theme. */
 export const DiagramColors = {
   highlight: '#A8472A',

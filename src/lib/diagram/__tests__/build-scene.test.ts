@@ -12,7 +12,7 @@ import {
 } from '@/test/fixtures/model-builder';
 import { createScene } from '@/test/fixtures/scene-builder';
 
-import { buildScene, getScene } from '../build-scene';
+import { getScene } from '../build-scene';
 
 function createGroup(overrides) {
   return createNode({ kind: 'group', width: 200, height: 100, ...overrides });
