@@ -111,6 +111,18 @@ test('a tap on empty space clears the selection @wide', async ({ page }) => {
   await expect(page.getByTestId('selection-outline')).toHaveCount(0);
 });
 
+test('the mouse wheel pans, and zooms with Ctrl @wide', async ({ page }) => {
+  await openSample(page);
+  const start = await getLabelCenter(page, 'Stock lookup');
+  const fittedZoom = await getZoomIndicator(page).textContent();
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.wheel(0, 120);
+  await expect.poll(async () => (await getLabelCenter(page, 'Stock lookup')).y).toBeLessThan(start.y - 50);
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, -120);
+  await expect(getZoomIndicator(page)).not.toHaveText(fittedZoom);
+});
+
 test('dragging the minimap pans the view', async ({ page }) => {
   await openSample(page);
   const start = await getLabelCenter(page, 'Stock lookup');

@@ -2,6 +2,7 @@ import { writeModelWithViews } from '@/test/fixtures/library';
 
 import { expectCurrentView, getButton, getLabel, openFile, openSample, pickFile } from './support/actions';
 import { expect, test } from './support/test';
+import { startTouch } from './support/touch';
 
 const FERRY_FILE = { name: 'ferry.archimate', content: writeModelWithViews('Ferry', 3) };
 
@@ -68,4 +69,16 @@ test('a file that is opened over another model leaves Home one step back', async
   await getButton(page, 'Home').click();
 
   await expect(getButton(page, /^Options for/)).toHaveCount(2);
+});
+
+test("a long press opens a card's menu, which stays open when the finger lifts", async ({ page }) => {
+  await openSample(page);
+  await getButton(page, 'Home').click();
+  const card = await getButton(page, /^Harbor Books,/).boundingBox();
+  const touch = await startTouch(page, [{ x: card.x + 40, y: card.y + 40 }]);
+  await expect(getButton(page, 'Remove from Recent')).toBeVisible();
+  await page.waitForTimeout(500);
+  await touch.end();
+  await page.waitForTimeout(500);
+  await expect(getButton(page, 'Remove from Recent')).toBeVisible();
 });

@@ -57,3 +57,15 @@ test('the scroll position is kept for the next opening, and reset by a new query
   await getField(page).fill('server');
   await expect(getButton(page, /^Server 10,/)).toBeInViewport();
 });
+
+test('the arrow keys choose the result that Enter opens @wide', async ({ page }) => {
+  await openSample(page);
+  await page.keyboard.press('Control+k');
+  await getField(page).fill('customer');
+  await expect(getButton(page, /^Customer hub,/)).toBeVisible();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(
+    page.getByRole('dialog', { name: 'Properties' }).getByRole('heading', { name: 'Customer hub' }),
+  ).toBeVisible();
+});

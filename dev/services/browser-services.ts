@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 
 import appConfig from '../../app.json';
 import { createExportServices } from './export-services';
-import { createBackButton, createHardwareKeys, softKeyboard } from './input';
+import { createBackButton, createHardwareKeys, mouseWheel, softKeyboard } from './input';
 import { createIncomingFiles, filePicker } from './source-files';
 import { assetReader, createFileStore, keyValueStore } from './storage';
 import { clipboard, createAppLocale, createScreenReader, keepAwake, systemUi } from './system';
@@ -20,6 +20,7 @@ export function createBrowserServices(): Services {
     assetReader,
     hardwareKeys: createHardwareKeys(),
     softKeyboard,
+    mouseWheel,
     backButton: createBackButton(),
     appLocale: createAppLocale(),
     systemUi,

@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
-import type { View } from 'react-native';
+import { Keyboard, type View } from 'react-native';
 
+import { DurationMs } from '@/constants/theme';
 import { useServices } from '@/store/services-store';
 
 let lastPressedControl: RefObject<View | null> | null = null;
@@ -21,8 +22,13 @@ export function useFocusTransfer(hasOwnFocus: boolean): RefObject<View | null> {
   useEffect(() => {
     const opener = lastPressedControl;
     lastPressedControl = null;
-    if (!hasOwnFocus && target.current) screenReader.moveFocus(target.current);
+    if (!hasOwnFocus) Keyboard.dismiss();
+    // A view cannot take the focus while its fade-in still hides it.
+    const timeout = setTimeout(() => {
+      if (!hasOwnFocus && target.current) screenReader.moveFocus(target.current);
+    }, DurationMs.fade);
     return () => {
+      clearTimeout(timeout);
       if (opener?.current) screenReader.moveFocus(opener.current);
     };
   }, [screenReader, hasOwnFocus]);

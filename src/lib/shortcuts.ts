@@ -34,10 +34,10 @@ export const SHORTCUTS = {
   zoomOut: { group: 'canvas', keys: ['-'], hasCommand: true },
   zoomToActualSize: { group: 'canvas', keys: ['0'], hasCommand: true },
   fitView: { group: 'canvas', keys: ['9'], hasCommand: true },
-  panLeft: { group: 'canvas', keys: ['ArrowLeft'] },
-  panRight: { group: 'canvas', keys: ['ArrowRight'] },
-  panUp: { group: 'canvas', keys: ['ArrowUp'] },
-  panDown: { group: 'canvas', keys: ['ArrowDown'] },
+  moveLeft: { group: 'canvas', keys: ['ArrowLeft'] },
+  moveRight: { group: 'canvas', keys: ['ArrowRight'] },
+  moveUp: { group: 'canvas', keys: ['ArrowUp'] },
+  moveDown: { group: 'canvas', keys: ['ArrowDown'] },
   toggleGrid: { group: 'canvas', keys: ['g'] },
   toggleMinimap: { group: 'canvas', keys: ['m'] },
 } as const satisfies Record<string, Shortcut>;
@@ -45,6 +45,11 @@ export const SHORTCUTS = {
 export type ShortcutName = keyof typeof SHORTCUTS;
 
 export const SHORTCUT_NAMES = Object.keys(SHORTCUTS) as ShortcutName[];
+
+/** True for the keys that a single-line text field has no use for. */
+export function appliesInTextField({ key, hasCommand }: KeyPress): boolean {
+  return hasCommand || ['Escape', 'ArrowUp', 'ArrowDown'].includes(key);
+}
 
 export function findShortcut(keyPress: KeyPress): ShortcutName | undefined {
   // Keyboard layouts differ in whether digits and punctuation need Shift, so it counts for letters only.

@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/geometry';
 import type { KeyPress } from '@/lib/shortcuts';
 
 import type { Unsubscribe } from './subscription';
@@ -14,6 +15,19 @@ export interface HardwareKeys {
 export interface SoftKeyboard {
   /** `heightPx` is the distance from the window's bottom edge to the keyboard's top, and 0 when it is hidden. */
   subscribe(listener: (heightPx: number) => void): Unsubscribe;
+}
+
+export interface WheelStep {
+  /** In window coordinates. */
+  readonly pointer: Point;
+  /** Positive values scroll to the right and down. */
+  readonly notches: Point;
+  readonly hasCommand: boolean;
+}
+
+/** The wheel movement that gesture-handler does not turn into a pan. */
+export interface MouseWheel {
+  subscribe(listener: (step: WheelStep) => void): Unsubscribe;
 }
 
 /** Android's Back button or gesture. */

@@ -1,5 +1,5 @@
 import type { ExportServices } from './export';
-import type { BackButton, HardwareKeys, SoftKeyboard } from './input';
+import type { BackButton, HardwareKeys, MouseWheel, SoftKeyboard } from './input';
 import type { FilePicker, IncomingFiles } from './source-files';
 import type { AssetReader, FileStore, KeyValueStore } from './storage';
 import type { AppLocale, Clipboard, KeepAwake, ScreenReader, SystemUi } from './system';
@@ -17,6 +17,7 @@ export interface Services extends ExportServices {
   readonly assetReader: AssetReader;
   readonly hardwareKeys: HardwareKeys;
   readonly softKeyboard: SoftKeyboard;
+  readonly mouseWheel: MouseWheel;
   readonly backButton: BackButton;
   readonly appLocale: AppLocale;
   readonly systemUi: SystemUi;

@@ -7,6 +7,7 @@ import type { Model, View } from '@/lib/model/model';
 import type { Camera } from '@/lib/workspace/camera';
 import type { CanvasInset } from '@/lib/workspace/canvas-insets';
 import { canStep, getCurrentEntry } from '@/lib/workspace/history';
+import { isModalPanel } from '@/lib/workspace/panel-transitions';
 import { bindTransitions, type WorkspaceActions } from '@/lib/workspace/transitions';
 import {
   createWorkspaceState,
@@ -34,6 +35,7 @@ interface Workspace {
   readonly openPanels: readonly PanelName[];
   /** The open panels that are on screen. A panel renders only while it is in this list. */
   readonly visiblePanels: readonly PanelName[];
+  readonly hasModalPanel: boolean;
   readonly subjects: readonly Subject[];
   readonly isPresenting: boolean;
   readonly camera: Camera;
@@ -67,6 +69,7 @@ export function WorkspaceProvider({
   const [actions] = useState(() => bindTransitions(setState));
   const { selectedItemId, camera } = getCurrentEntry(state.history);
   const scene = getCurrentScene(state);
+  const visiblePanels = getVisiblePanels(state);
   const { canvasSize, insets } = state;
   const frame = useMemo(() => getCanvasFrame({ canvasSize, insets }), [canvasSize, insets]);
 
@@ -80,7 +83,8 @@ export function WorkspaceProvider({
     canGoBack: canStep(state.history, -1),
     canGoForward: canStep(state.history, 1),
     openPanels: state.openPanels,
-    visiblePanels: getVisiblePanels(state),
+    visiblePanels,
+    hasModalPanel: visiblePanels.some((panel) => isModalPanel(state, panel)),
     subjects: state.subjects,
     isPresenting: state.isPresenting,
     camera,

@@ -1,6 +1,7 @@
+import type { WheelStep } from '@/services/input';
 import type { Services } from '@/services/services';
 import type { SourceFile } from '@/services/source-files';
-import { createBufferedEmitter } from '@/services/subscription';
+import { createBufferedEmitter, createEmitter } from '@/services/subscription';
 
 import { createFakeExportServices } from './export-services';
 import { createFakeBackButton, createFakeHardwareKeys, createFakeSoftKeyboard } from './input';
@@ -28,6 +29,7 @@ function createDefaultFakes() {
     assetReader: createFakeAssetReader(),
     hardwareKeys: createFakeHardwareKeys(),
     softKeyboard: createFakeSoftKeyboard(),
+    mouseWheel: createEmitter<WheelStep>(),
     backButton: createFakeBackButton(),
     appLocale: createFakeAppLocale(),
     systemUi: createFakeSystemUi(),

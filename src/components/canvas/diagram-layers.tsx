@@ -5,7 +5,7 @@ import { Path, Rect } from 'react-native-svg';
 import { Primitives, SceneItems } from '@/components/diagram/scene-items';
 import { DiagramColors, Radius } from '@/constants/theme';
 import { createGridPath } from '@/lib/diagram/grid';
-import { buildOverview } from '@/lib/diagram/overview';
+import { buildOverview, getOverviewAt } from '@/lib/diagram/overview';
 import { type DetailPlan, planOverview } from '@/lib/diagram/raster-plan';
 import type { Scene } from '@/lib/diagram/scene';
 import { getIntersection } from '@/lib/geometry';
@@ -53,7 +53,11 @@ export function DetailLayer({ scene, plan, showsGrid }: DetailLayerProps): React
           strokeWidth={1 / plan.zoom}
         />
       )}
-      {plan.items ? <SceneItems items={plan.items} /> : <Primitives primitives={buildOverview(scene)} />}
+      {plan.items ? (
+        <SceneItems items={plan.items} />
+      ) : (
+        <Primitives primitives={getOverviewAt(scene, plan.zoom)} />
+      )}
     </RasterLayer>
   );
 }

@@ -15,7 +15,7 @@ import { RasterLayer } from './raster-layer';
 
 const OUTLINE_WIDTH_PX = 2.5;
 const OUTLINE_GAP_PX = 4;
-const MAX_EMPHASIS_SCALE = 4;
+const MAX_EMPHASIS_SCALE = 2.5;
 
 interface HighlightLayerProps {
   scene: Scene;

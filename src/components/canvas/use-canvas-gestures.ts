@@ -8,10 +8,11 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panViewport, type Viewport, zoomViewport } from '@/lib/diagram/viewport';
-import type { Point, Rect, Size } from '@/lib/geometry';
+import { type CanvasFrame, panViewport, type Viewport, zoomViewport } from '@/lib/diagram/viewport';
+import type { Point, Rect } from '@/lib/geometry';
 
-const DOUBLE_TAP_DELAY_MS = 220;
+/** Android's own double-tap timeout. */
+const DOUBLE_TAP_DELAY_MS = 300;
 const MAX_TAP_DISTANCE_PX = 12;
 const MIN_FLING_SPEED_PX_PER_S = 150;
 const INERTIA_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
@@ -22,7 +23,7 @@ interface CanvasGestureOptions {
   liveViewport: SharedValue<Viewport>;
   /** The view's bounds, which limit panning. */
   bounds: Rect;
-  size: Size;
+  frame: CanvasFrame;
   /** Called once, after the last finger has lifted and any inertia has ended. */
   onMoveEnd: (viewport: Viewport) => void;
   onTap: (screenPoint: Point, viewport: Viewport) => void;
@@ -32,7 +33,7 @@ interface CanvasGestureOptions {
 export function useCanvasGestures({
   liveViewport,
   bounds,
-  size,
+  frame,
   onMoveEnd,
   onTap,
   onDoubleTap,
@@ -55,7 +56,7 @@ export function useCanvasGestures({
       return;
     }
     const offset = { x: velocity.x * INERTIA_SECONDS, y: velocity.y * INERTIA_SECONDS };
-    const destination = panViewport(liveViewport.get(), offset, bounds, size);
+    const destination = panViewport(liveViewport.get(), offset, bounds, frame);
     hasInertia.set(true);
     liveViewport.set(
       withTiming({ ...destination }, INERTIA_TIMING, (isFinished) => {
@@ -77,7 +78,7 @@ export function useCanvasGestures({
     })
     .onStart(startMove)
     .onChange(({ changeX, changeY }) =>
-      liveViewport.set(panViewport(liveViewport.get(), { x: changeX, y: changeY }, bounds, size)),
+      liveViewport.set(panViewport(liveViewport.get(), { x: changeX, y: changeY }, bounds, frame)),
     )
     .onEnd(({ velocityX, velocityY }) => endMove({ x: velocityX, y: velocityY }))
     .onFinalize((_, hasMoved) => {
@@ -89,7 +90,9 @@ export function useCanvasGestures({
     .onStart(startMove)
     .onChange(({ scaleChange, focalX, focalY }) => {
       const viewport = liveViewport.get();
-      liveViewport.set(zoomViewport(viewport, viewport.zoom * scaleChange, { x: focalX, y: focalY }, size));
+      liveViewport.set(
+        zoomViewport(viewport, viewport.zoom * scaleChange, { x: focalX, y: focalY }, frame.size),
+      );
     })
     .onEnd(() => endMove({ x: 0, y: 0 }));
 

@@ -18,6 +18,7 @@ import { Minimap } from './minimap';
 import { useCanvasAccessibility } from './use-canvas-accessibility';
 import { useCanvasGestures } from './use-canvas-gestures';
 import { useLiveViewport } from './use-live-viewport';
+import { useMouseWheel } from './use-mouse-wheel';
 
 interface ViewCanvasProps {
   scene: Scene;
@@ -34,6 +35,7 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
   const { matchedNodeIds } = useFind();
   const accessibilityProps = useCanvasAccessibility(scene);
   const { liveViewport, settledViewport, commitViewport } = useLiveViewport(viewport);
+  useMouseWheel();
   const plan = planDetail(scene, settledViewport, size, PixelRatio.get());
 
   function handleTap(screenPoint: Point, tapViewport: Viewport): void {
@@ -47,7 +49,7 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
   const gesture = useCanvasGestures({
     liveViewport,
     bounds: scene.bounds,
-    size,
+    frame,
     onMoveEnd: commitViewport,
     onTap: handleTap,
     onDoubleTap: actions.toggleFit,

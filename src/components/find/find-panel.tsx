@@ -18,9 +18,17 @@ import { MatchList } from './match-list';
 const ANNOUNCED_COLUMN_COUNT = 80;
 
 export function FindPanel(): ReactNode {
-  const { scene, openPanels, isPresenting } = useWorkspace();
+  const { scene, openPanels, visiblePanels, hasModalPanel, isPresenting } = useWorkspace();
   const { openPanel, closePanel } = useWorkspaceActions();
   const [focusRequestCount, setFocusRequestCount] = useState(0);
+
+  // A bar that stays on screen beneath a dialog takes the focus back, or else typing would fire shortcuts.
+  const isBeneathDialog = hasModalPanel && visiblePanels.includes('find');
+  const [wasBeneathDialog, setWasBeneathDialog] = useState(false);
+  if (isBeneathDialog !== wasBeneathDialog) {
+    setWasBeneathDialog(isBeneathDialog);
+    if (!isBeneathDialog && openPanels.at(-1) === 'find') setFocusRequestCount(focusRequestCount + 1);
+  }
 
   function focusBar(): void {
     closePanel('matchList');

@@ -5,6 +5,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { findDestination } from '@/lib/search/find-destination';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
 import { normalizeText } from '@/lib/search/normalize-text';
+import { listResultRows, listVisitedRows } from '@/lib/search/palette-rows';
 import { countMatches, findBestResult, type ModelQuery } from '@/lib/search/search-model';
 import { useTranslator } from '@/store/language-store';
 import { usePaletteQuery } from '@/store/palette-store';
@@ -13,11 +14,12 @@ import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 import { PaletteFrame } from './palette-frame';
 import { PaletteResults } from './palette-results';
 import { type CompletedSearch, useModelSearch } from './use-model-search';
+import { useMovedItem } from './use-moved-item';
 
 /** Stays mounted while closed, and so keeps the index, the results and the scroll position. */
 export function PalettePanel(): ReactNode {
   const { t } = useTranslator();
-  const { model, view, visiblePanels } = useWorkspace();
+  const { model, view, visiblePanels, visitedViewIds, isPresenting } = useWorkspace();
   const actions = useWorkspaceActions();
   const query = usePaletteQuery();
   const [expandedGroupNames, setExpandedGroupNames] = useState<readonly GroupName[]>([]);
@@ -32,7 +34,7 @@ export function PalettePanel(): ReactNode {
     const destination = findDestination(model, item.id, view?.id);
     if (destination) actions.revealItem(destination.viewId, destination.itemId);
     else actions.deselectItem();
-    actions.showProperties({ kind: 'concept', id: item.id });
+    if (!destination || !isPresenting) actions.showProperties({ kind: 'concept', id: item.id });
   }
 
   function chooseBestResult({ groups }: CompletedSearch): void {
@@ -46,11 +48,19 @@ export function PalettePanel(): ReactNode {
     if (isVisible && submittedQueryRef.current === completedSearch.query) chooseBestResult(completedSearch);
   });
   const currentSearch = search?.query === query ? search : null;
+  // The previous content stays until the next search completes, so the list does not flash between keystrokes.
+  const shownSearch = isQueryEmpty || !search || normalizeText(search.query.text) === '' ? null : search;
+  const rows = shownSearch
+    ? listResultRows(shownSearch.groups, expandedGroupNames)
+    : listVisitedRows(visitedViewIds.flatMap((viewId) => model.views.get(viewId) ?? []));
+  const bestItem = findBestResult(shownSearch?.groups ?? [])?.item;
+  const movedItem = useMovedItem(query, rows, bestItem, isVisible);
   const matchCount = isVisible && !isQueryEmpty && currentSearch ? countMatches(currentSearch.groups) : null;
   useAnnouncement(matchCount === null ? null : t('palette.resultCount', { count: matchCount }));
 
   function submitQuery(): void {
-    if (currentSearch) chooseBestResult(currentSearch);
+    if (movedItem) chooseItem(movedItem);
+    else if (currentSearch) chooseBestResult(currentSearch);
     else submittedQueryRef.current = query;
   }
 
@@ -63,9 +73,11 @@ export function PalettePanel(): ReactNode {
   return (
     <PaletteFrame onSubmit={submitQuery} onClose={closePalette}>
       <PaletteResults
-        search={search}
-        isQueryEmpty={isQueryEmpty}
-        expandedGroupNames={expandedGroupNames}
+        shownSearch={shownSearch}
+        isIndexing={!isQueryEmpty && !search}
+        rows={rows}
+        activeItem={movedItem ?? bestItem}
+        followsActiveItem={movedItem !== undefined}
         scrollPositionRef={scrollPositionRef}
         onChoose={chooseItem}
         onExpand={(groupName) => setExpandedGroupNames([...expandedGroupNames, groupName])}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -7,22 +7,24 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { type ScrollPosition, VirtualList } from '@/components/ui/virtual-list';
 import { Spacing } from '@/constants/theme';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
-import { normalizeText } from '@/lib/search/normalize-text';
-import { listResultRows, listVisitedRows, type PaletteRow } from '@/lib/search/palette-rows';
-import { countMatches, findBestResult, MAX_RESULT_COUNT, type ModelQuery } from '@/lib/search/search-model';
+import { getRowItem, type PaletteRow } from '@/lib/search/palette-rows';
+import { countMatches, MAX_RESULT_COUNT, type ModelQuery } from '@/lib/search/search-model';
 import { useTranslator } from '@/store/language-store';
 import { useTheme } from '@/store/theme-store';
-import { useWorkspace } from '@/store/workspace-store';
+import { useModel } from '@/store/workspace-store';
 
 import { PaletteRowView } from './palette-row-view';
 import type { CompletedSearch } from './use-model-search';
 
 interface PaletteResultsProps {
-  /** `null` while the model is being indexed. */
-  search: CompletedSearch | null;
-  /** The text in the field is empty or only whitespace. */
-  isQueryEmpty: boolean;
-  expandedGroupNames: readonly GroupName[];
+  /** The search that produced `rows`, or `null` if they list the visited views. */
+  shownSearch: CompletedSearch | null;
+  isIndexing: boolean;
+  rows: readonly PaletteRow[];
+  /** The item that Enter chooses. */
+  activeItem: SearchableItem | undefined;
+  /** True if the arrow keys chose `activeItem`, so that the list follows it. */
+  followsActiveItem: boolean;
   /** Outlives the list, so that the next opening restores it. */
   scrollPositionRef: RefObject<ScrollPosition | undefined>;
   onChoose: (item: SearchableItem) => void;
@@ -32,18 +34,30 @@ interface PaletteResultsProps {
 const EMPTY_QUERY: ModelQuery = { text: '', isExactProperty: false };
 
 export function PaletteResults(props: PaletteResultsProps): ReactNode {
-  const { search, isQueryEmpty, expandedGroupNames, scrollPositionRef, onChoose, onExpand } = props;
+  const {
+    shownSearch,
+    isIndexing,
+    rows,
+    activeItem,
+    followsActiveItem,
+    scrollPositionRef,
+    onChoose,
+    onExpand,
+  } = props;
   const { t } = useTranslator();
-  const { model, visitedViewIds } = useWorkspace();
+  const model = useModel();
   const listRef = useRef<FlashListRef<PaletteRow>>(null);
-  // The previous content stays until the next search completes, so the list does not flash between keystrokes.
-  const shownSearch = isQueryEmpty || !search || normalizeText(search.query.text) === '' ? null : search;
 
   useLayoutEffect(() => {
     if (!scrollPositionRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [shownSearch, scrollPositionRef]);
 
-  if (!isQueryEmpty && !search) return <SearchProgress />;
+  const followedIndex = followsActiveItem ? rows.findIndex((row) => getRowItem(row) === activeItem) : -1;
+  useEffect(() => {
+    if (followedIndex >= 0) void listRef.current?.scrollToIndex({ index: followedIndex, viewPosition: 0.5 });
+  }, [followedIndex]);
+
+  if (isIndexing) return <SearchProgress />;
   if (shownSearch?.groups.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
@@ -52,12 +66,8 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
     );
   }
 
-  const rows = shownSearch
-    ? listResultRows(shownSearch.groups, expandedGroupNames)
-    : listVisitedRows(visitedViewIds.flatMap((viewId) => model.views.get(viewId) ?? []));
   const query = shownSearch?.query ?? EMPTY_QUERY;
   const totalCount = countMatches(shownSearch?.groups ?? []);
-  const bestResult = findBestResult(shownSearch?.groups ?? []);
   const limitNotice =
     totalCount > MAX_RESULT_COUNT &&
     t('palette.limitReached', { limit: MAX_RESULT_COUNT, total: totalCount });
@@ -76,7 +86,7 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
           model={model}
           row={item}
           query={query}
-          isDefault={item.kind === 'result' && item.result === bestResult}
+          isActive={activeItem !== undefined && getRowItem(item) === activeItem}
           onChoose={onChoose}
           onExpand={onExpand}
         />

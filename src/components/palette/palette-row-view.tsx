@@ -24,8 +24,8 @@ interface PaletteRowViewProps {
   row: PaletteRow;
   /** The query that produced `row`. */
   query: ModelQuery;
-  /** True for the result that Enter chooses. */
-  isDefault: boolean;
+  /** True for the row that Enter chooses. */
+  isActive: boolean;
   onChoose: (item: SearchableItem) => void;
   onExpand: (groupName: GroupName) => void;
 }
@@ -42,7 +42,7 @@ export function PaletteRowView({ row, onExpand, ...resultProps }: PaletteRowView
     case 'result':
       return <ResultRow {...resultProps} result={row.result} />;
     case 'visitedView':
-      return <VisitedViewRow view={row.view} onChoose={resultProps.onChoose} />;
+      return <VisitedViewRow {...resultProps} view={row.view} />;
     case 'showMore':
       return (
         <Button
@@ -55,9 +55,17 @@ export function PaletteRowView({ row, onExpand, ...resultProps }: PaletteRowView
   }
 }
 
-type ResultRowProps = Omit<PaletteRowViewProps, 'row' | 'onExpand'> & { result: SearchResult };
+type ItemRowProps = Omit<PaletteRowViewProps, 'row' | 'onExpand'>;
 
-function ResultRow({ model, result, query, isDefault, onChoose }: ResultRowProps): ReactNode {
+const ENTER_ICON = <Icon name="corner-down-left" size={Sizes.smallIcon} color="accent" />;
+
+function ResultRow({
+  model,
+  result,
+  query,
+  isActive,
+  onChoose,
+}: ItemRowProps & { result: SearchResult }): ReactNode {
   const { t } = useTranslator();
   const { title, subtitle, accessibilityLabel } = describeResult(model, result, query, t);
   return (
@@ -66,15 +74,16 @@ function ResultRow({ model, result, query, isDefault, onChoose }: ResultRowProps
       title={<HighlightedText {...title} />}
       subtitle={<HighlightedText {...subtitle} />}
       leading={<TypeTile item={result.item} />}
-      trailing={isDefault && <Icon name="corner-down-left" size={Sizes.smallIcon} color="textMuted" />}
+      trailing={isActive && ENTER_ICON}
+      isCurrent={isActive}
       onPress={() => onChoose(result.item)}
     />
   );
 }
 
-function VisitedViewRow({ view, onChoose }: { view: View; onChoose: (view: View) => void }): ReactNode {
+function VisitedViewRow({ model, view, isActive, onChoose }: ItemRowProps & { view: View }): ReactNode {
   const { t } = useTranslator();
-  const { model, view: currentView } = useWorkspace();
+  const { view: currentView } = useWorkspace();
   const title = getDisplayName(view, t);
   const subtitle = formatFolderPath(model, view) || t('common.shapeCount', { count: countNodes(view) });
   const isCurrent = view === currentView;
@@ -85,7 +94,8 @@ function VisitedViewRow({ view, onChoose }: { view: View; onChoose: (view: View)
       title={title}
       subtitle={subtitle}
       leading={<TypeTile item={view} />}
-      trailing={isCurrent && <Icon name="check" color="accent" />}
+      trailing={isActive ? ENTER_ICON : isCurrent && <Icon name="check" color="accent" />}
+      isCurrent={isActive}
       onPress={() => onChoose(view)}
     />
   );

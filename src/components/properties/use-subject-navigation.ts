@@ -85,7 +85,7 @@ export function useSubjectNavigation(subject: Subject, resolvedSubject: Resolved
     const { canvas } = getSubjectState(subjects[subjects.length - 2]);
     actions.popSubject();
     if (!canvas || canvas.viewId === null) return;
-    showView(canvas.viewId);
+    actions.returnToView(canvas.viewId);
     if (canvas.selectedItemId === null) actions.deselectItem();
     else actions.selectItem(canvas.selectedItemId);
     actions.restoreCamera(canvas.camera);

@@ -8,7 +8,11 @@ const NO_BREAK_SPACE = '\u00a0';
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 /** One line that keeps its end when it overflows, because many view names differ only there. */
-export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { text: string }): ReactNode {
+export function MiddleTruncatedText({
+  text,
+  isCentered = false,
+  ...textProps
+}: AppTextProps & { text: string; isCentered?: boolean }): ReactNode {
   // No-break spaces keep the space between head and tail, which a text would otherwise drop.
   const characters = [...text.replace(/\s+/g, NO_BREAK_SPACE)];
   const isSplit = characters.length > 1.5 * MAX_TAIL_LENGTH && !RIGHT_TO_LEFT_LETTER.test(text);
@@ -18,7 +22,7 @@ export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { tex
     ? Math.max(minTailIndex, characters.indexOf(NO_BREAK_SPACE, minTailIndex))
     : characters.length;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isCentered && styles.centered]}>
       <AppText {...textProps} numberOfLines={1} style={styles.head}>
         {characters.slice(0, tailIndex).join('')}
       </AppText>
@@ -33,6 +37,7 @@ export function MiddleTruncatedText({ text, ...textProps }: AppTextProps & { tex
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
+  centered: { justifyContent: 'center' },
   head: { flexShrink: 1 },
   tail: { flexShrink: 0, maxWidth: '60%' },
 });

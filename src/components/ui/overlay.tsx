@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { BackdropColor, DurationMs } from '@/constants/theme';
+
+const TOUCH_GUARD_MS = 300;
 
 export const FADE_IN = FadeIn.duration(DurationMs.fade);
 export const FADE_OUT = FadeOut.duration(DurationMs.fade);
@@ -26,14 +28,26 @@ export function Overlay({ isModal = false, onBackdropPress, style, children }: O
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onBackdropPress}
+            // `onPress` would also fire in a browser when the long press that opened the panel ends.
+            onPressOut={onBackdropPress}
             style={styles.backdrop}
           />
         </Animated.View>
       )}
       {children}
+      {isModal && <TouchGuard />}
     </View>
   );
+}
+
+/** Absorbs the second tap of a double-tap on the opening control, which would hit whatever appears beneath it. */
+function TouchGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsActive(false), TOUCH_GUARD_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,6 @@ import { PanelSurface } from './panel-surface';
 import { Touchable } from './touchable';
 
 const HALF_HEIGHT_RATIO = 0.5;
-const TOP_GAP_RATIO = 0.035;
 const HANDLE_HEIGHT = 5;
 const MAX_WIDTH = 640;
 const ENTRY_OFFSET = 48;
@@ -31,6 +30,8 @@ export interface SheetProps extends PanelProps {
   height: 'content' | 'half' | 'full';
   /** False keeps a stray tap on the backdrop from cancelling running work. */
   closesOnBackdrop?: boolean;
+  /** A new value returns an expanded sheet to half height. */
+  collapseKey?: string;
 }
 
 export function getHalfSheetHeight(windowHeight: number): number {
@@ -41,6 +42,7 @@ export function getHalfSheetHeight(windowHeight: number): number {
 export function Sheet({
   height,
   closesOnBackdrop = true,
+  collapseKey,
   header,
   children,
   ...surfaceProps
@@ -52,9 +54,14 @@ export function Sheet({
   const keyboardHeight = useKeyboardHeight();
   const windowHeight = useWindowDimensions().height;
   const [isExpanded, setIsExpanded] = useState(false);
+  const [previousCollapseKey, setPreviousCollapseKey] = useState(collapseKey);
+  if (collapseKey !== previousCollapseKey) {
+    setPreviousCollapseKey(collapseKey);
+    setIsExpanded(false);
+  }
   useDismiss(onClose);
 
-  const fullHeight = windowHeight - safeArea.top - Math.round(windowHeight * TOP_GAP_RATIO);
+  const fullHeight = windowHeight - safeArea.top - Spacing.md;
   const minHeight = height === 'half' ? getHalfSheetHeight(windowHeight) : fullHeight;
   const maxTopOffset = fullHeight - minHeight;
   // The distance of the top edge above its lowest resting position. A negative value slides the sheet down.

@@ -11,15 +11,18 @@ import { useSideMargins } from '@/hooks/use-side-margins';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
-import { HistoryToolbar, PanelButton } from './toolbar-buttons';
+import { HistoryToolbar, PanelButton, PresentButton } from './toolbar-buttons';
 import type { CanvasToggles } from './use-canvas-toggles';
 import { ZoomIndicator } from './zoom-indicator';
+
+/** On a narrower bar, Present is only in the view's properties. */
+const MIN_WIDTH_FOR_PRESENT_BUTTON = 328;
 
 export function BottomBar({ toggles }: { toggles: CanvasToggles }): ReactNode {
   const layout = useLayout();
   const { bottom } = useScreenMargins();
   const { left, right } = useSideMargins();
-  const { scene, insets } = useWorkspace();
+  const { scene, insets, frame } = useWorkspace();
   const hasShapes = scene !== null && scene.nodes.length > 0;
   const hasOwnRow = hasShapes && layout === 'portrait';
   const isInMainRow = hasShapes && layout === 'landscape' && !insets['right-panel'];
@@ -50,6 +53,7 @@ export function BottomBar({ toggles }: { toggles: CanvasToggles }): ReactNode {
           <PanelButton panel="browser" />
           <PanelButton panel="find" />
           <PanelButton panel="palette" />
+          {frame.size.width - left - right >= MIN_WIDTH_FOR_PRESENT_BUTTON && <PresentButton />}
           <PanelButton panel="export" />
         </Toolbar>
       </View>

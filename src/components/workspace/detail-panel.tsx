@@ -5,6 +5,7 @@ import type { PanelProps } from '@/components/ui/panel-props';
 import { getHalfSheetHeight, Sheet } from '@/components/ui/sheet';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useLayout } from '@/hooks/use-layout';
+import { useWorkspace } from '@/store/workspace-store';
 
 import { SidePanel } from './side-panel';
 
@@ -15,5 +16,7 @@ export function DetailPanel(props: PanelProps): ReactNode {
 
 function HalfSheet(props: PanelProps): ReactNode {
   useCanvasInset('half-sheet', 'bottom', getHalfSheetHeight(useWindowDimensions().height));
-  return <Sheet {...props} height="half" />;
+  const { view, selectedItem } = useWorkspace();
+  // An expanded sheet would hide the view or the shape that one of its rows reveals.
+  return <Sheet {...props} height="half" collapseKey={`${view?.id} ${selectedItem?.id}`} />;
 }

@@ -4,11 +4,13 @@ import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { MiddleTruncatedText } from '@/components/ui/middle-truncated-text';
 import { FADE_IN, FADE_OUT, Overlay } from '@/components/ui/overlay';
 import { Toolbar } from '@/components/ui/toolbar';
 import { MAX_TOOLBAR_FONT_SCALE, Sizes, Spacing } from '@/constants/theme';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useScreenMargins } from '@/hooks/use-screen-margins';
+import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useServices } from '@/store/services-store';
 import { useTheme } from '@/store/theme-store';
@@ -22,7 +24,7 @@ export function PresentationBar(): ReactNode {
   const { colors } = useTheme();
   const { keepAwake } = useServices();
   const { bottom } = useScreenMargins();
-  const { canGoBack } = useWorkspace();
+  const { view, canGoBack } = useWorkspace();
   const { stepHistory, stopPresenting } = useWorkspaceActions();
   const { index, viewCount, stepView } = useViewSequence();
   useCanvasInset('presentation-bar', 'bottom', bottom + Sizes.toolbar);
@@ -31,7 +33,7 @@ export function PresentationBar(): ReactNode {
 
   return (
     <Overlay style={[styles.host, { paddingBottom: bottom }]}>
-      <Animated.View entering={FADE_IN} exiting={FADE_OUT}>
+      <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.bar}>
         <Toolbar>
           <IconButton
             icon="corner-up-left"
@@ -46,13 +48,24 @@ export function PresentationBar(): ReactNode {
             isDisabled={index === 0}
             onPress={() => stepView(-1)}
           />
-          <AppText
-            variant="captionStrong"
-            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-            style={styles.position}
-          >
-            {t('common.position', { index: index + 1, total: viewCount })}
-          </AppText>
+          <View style={styles.texts}>
+            {view && (
+              <MiddleTruncatedText
+                text={getDisplayName(view, t)}
+                variant="captionStrong"
+                isCentered
+                maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+              />
+            )}
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+              style={styles.position}
+            >
+              {t('common.position', { index: index + 1, total: viewCount })}
+            </AppText>
+          </View>
           <IconButton
             icon="chevron-right"
             label={t('workspace.nextView')}
@@ -68,7 +81,9 @@ export function PresentationBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  host: { alignItems: 'center', justifyContent: 'flex-end' },
+  host: { alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: Spacing.md },
   divider: { width: 1, height: Spacing.xl, marginHorizontal: Spacing.xxs },
-  position: { minWidth: Spacing.xxxl, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  bar: { width: '100%', maxWidth: 380 },
+  texts: { flex: 1 },
+  position: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

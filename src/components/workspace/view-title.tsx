@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -7,17 +7,29 @@ import { MiddleTruncatedText } from '@/components/ui/middle-truncated-text';
 import { Toolbar } from '@/components/ui/toolbar';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Sizes, Spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { getFolderPath, PATH_SEPARATOR } from '@/lib/model/lookup';
+import { splitIntoTwoLines } from '@/lib/split-title';
 import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
-/** The current view's name and location. It opens the view's properties, or the model's if there is no view. */
+const CHARACTER_WIDTH = 8;
+/** The part of a phone's top bar that the title's text cannot use. */
+const CONTROLS_WIDTH = 190;
+
+/**
+ * The current view's name and location; on a phone, a long name takes the location's line too.
+ * It opens the view's properties, or the model's if there is no view.
+ */
 export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslator();
   const { model, modelName, view } = useWorkspace();
   const { showProperties } = useWorkspaceActions();
   const title = view ? getDisplayName(view, t) : modelName;
+  const { width } = useWindowDimensions();
+  const isTooLong = useLayout() === 'portrait' && title.length * CHARACTER_WIDTH > width - CONTROLS_WIDTH;
+  const lines = isTooLong ? splitIntoTwoLines(title) : [title];
 
   return (
     <Toolbar style={style}>
@@ -27,12 +39,15 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
         style={styles.button}
       >
         <View style={styles.texts}>
-          <MiddleTruncatedText
-            text={title}
-            variant="heading"
-            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-          />
-          {view && (
+          {lines.map((line, index) => (
+            <MiddleTruncatedText
+              key={index}
+              text={line}
+              variant={lines.length > 1 ? 'captionStrong' : 'heading'}
+              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+            />
+          ))}
+          {view && lines.length === 1 && (
             <AppText
               variant="caption"
               color="textMuted"

@@ -10,7 +10,6 @@ import { PropertiesPanel } from '@/components/properties/properties-panel';
 import { WarningsPanel } from '@/components/warnings/warnings-panel';
 import { useCanvasInset } from '@/hooks/use-canvas-inset';
 import { useLayout } from '@/hooks/use-layout';
-import { isModalPanel } from '@/lib/workspace/panel-transitions';
 import { FindProvider } from '@/store/find-store';
 import { PaletteProvider } from '@/store/palette-store';
 import { useWorkspace } from '@/store/workspace-store';
@@ -25,10 +24,9 @@ import { WorkspaceShortcuts } from './workspace-shortcuts';
 export function WorkspaceScreen(): ReactNode {
   const toggles = useCanvasToggles();
   const layout = useLayout();
-  const { visiblePanels, isPresenting, frame } = useWorkspace();
+  const { visiblePanels, hasModalPanel, isPresenting } = useWorkspace();
   useSafeAreaCanvasInsets();
 
-  const hasModalPanel = visiblePanels.some((panel) => isModalPanel({ canvasSize: frame.size }, panel));
   const isCompactFind =
     layout !== 'wide' && (visiblePanels.includes('find') || visiblePanels.includes('matchList'));
   const hasCompactDetail =

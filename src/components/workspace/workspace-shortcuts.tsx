@@ -1,5 +1,5 @@
 import { useBackButton } from '@/hooks/use-dismiss';
-import { useShortcuts } from '@/store/shortcut-store';
+import { type ShortcutHandlers, useShortcuts } from '@/store/shortcut-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import type { CanvasToggles } from './use-canvas-toggles';
@@ -9,7 +9,7 @@ const PAN_STEP_PX = 96;
 
 /** The workspace's own shortcuts and Back handling. Render it before the panels, whose handlers take precedence. */
 export function WorkspaceShortcuts({ toggles }: { toggles: CanvasToggles }): null {
-  const { view, selectedItem, isPresenting, canGoBack } = useWorkspace();
+  const { view, selectedItem, isPresenting, canGoBack, hasModalPanel, camera } = useWorkspace();
   const actions = useWorkspaceActions();
   const { stepView } = useViewSequence();
 
@@ -30,6 +30,11 @@ export function WorkspaceShortcuts({ toggles }: { toggles: CanvasToggles }): nul
     dismiss,
     searchModel: () => actions.openPanel('palette'),
     toggleBrowser: () => actions.togglePanel('browser'),
+  });
+
+  // Some presentation remotes send the left and right arrows, and a fitted view has no need to pan.
+  const arrowsStepViews = isPresenting && camera.isFitted;
+  const canvasHandlers: ShortcutHandlers = {
     goBack: () => actions.stepHistory(-1),
     goForward: () => actions.stepHistory(1),
     previousView: () => stepView(-1),
@@ -39,13 +44,14 @@ export function WorkspaceShortcuts({ toggles }: { toggles: CanvasToggles }): nul
     zoomOut: () => actions.stepZoom(-1),
     zoomToActualSize: () => actions.zoomTo(1),
     fitView: actions.fitView,
-    panLeft: () => actions.panBy({ x: PAN_STEP_PX, y: 0 }),
-    panRight: () => actions.panBy({ x: -PAN_STEP_PX, y: 0 }),
-    panUp: () => actions.panBy({ x: 0, y: PAN_STEP_PX }),
-    panDown: () => actions.panBy({ x: 0, y: -PAN_STEP_PX }),
+    moveLeft: () => (arrowsStepViews ? stepView(-1) : actions.panBy({ x: PAN_STEP_PX, y: 0 })),
+    moveRight: () => (arrowsStepViews ? stepView(1) : actions.panBy({ x: -PAN_STEP_PX, y: 0 })),
+    moveUp: () => actions.panBy({ x: 0, y: PAN_STEP_PX }),
+    moveDown: () => actions.panBy({ x: 0, y: -PAN_STEP_PX }),
     toggleGrid: toggles.toggleGrid,
     toggleMinimap: toggles.toggleMinimap,
-  });
+  };
+  useShortcuts(hasModalPanel ? {} : canvasHandlers);
 
   return null;
 }

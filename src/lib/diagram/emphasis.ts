@@ -1,3 +1,4 @@
+import { createLineEnds, createLinePrimitives } from './connections/line-ends';
 import type { PathPrimitive, Scene, SceneConnection, SceneItem } from './scene';
 
 /** The selection's connections, redrawn thicker. Paths of one style are merged, so many connections need few elements. */
@@ -9,27 +10,40 @@ interface Emphasis {
 }
 
 const EXTRA_LINE_WIDTH = 1.5;
-const EXTRA_END_WIDTH = 1;
-/** Dashes grow with the line, since a thick line with short dashes no longer reads as dashed. */
-const DASH_SCALE = 1.5;
+// Dashes and ends grow with the line. Otherwise a dashed line would look solid, and an open arrow filled.
+const GROWTH_PER_LINE_WIDTH = 0.64;
 
 /** `scale` enlarges the added width, to keep it visible at a low zoom. */
 export function buildEmphasis(scene: Scene, selectedItem: SceneItem, scale: number): Emphasis {
-  const paths = getEmphasizedConnections(scene, selectedItem).map(({ primitives }) =>
-    primitives.filter((primitive) => primitive.kind === 'path'),
+  const paths = getEmphasizedConnections(scene, selectedItem).map((connection) =>
+    redrawConnection(connection, scale),
   );
-  const lines = paths.flatMap((connectionPaths) => connectionPaths.slice(0, 1));
-  const ends = paths.flatMap((connectionPaths) => connectionPaths.slice(1));
+  const lines = paths.map(([line]) => line);
   return {
     trackData: lines.map(({ data }) => data).join(''),
-    lines: mergePaths(lines).map((line) => thickenPath(line, EXTRA_LINE_WIDTH * scale)),
-    ends: mergePaths(ends).map((end) => thickenPath(end, EXTRA_END_WIDTH)),
+    lines: mergePaths(lines),
+    ends: mergePaths(paths.flatMap(([, ...ends]) => ends)),
   };
 }
 
 function getEmphasizedConnections(scene: Scene, item: SceneItem): SceneConnection[] {
   if (item.kind === 'connection') return [item];
   return scene.connections.filter(({ sourceId, targetId }) => sourceId === item.id || targetId === item.id);
+}
+
+/** Returns the line, then its ends. */
+function redrawConnection({ line, points }: SceneConnection, scale: number): PathPrimitive[] {
+  const width = line.width + EXTRA_LINE_WIDTH * scale;
+  const growth = width * GROWTH_PER_LINE_WIDTH;
+  const stroke = {
+    color: line.color,
+    width,
+    dashArray: line.style.dashArray?.map((length) => length * growth),
+  };
+  return createLinePrimitives(line.data, stroke, createLineEnds(line.style, points, growth)).map((path) => ({
+    strokeWidth: growth,
+    ...path,
+  }));
 }
 
 function mergePaths(paths: readonly PathPrimitive[]): PathPrimitive[] {
@@ -39,12 +53,4 @@ function mergePaths(paths: readonly PathPrimitive[]): PathPrimitive[] {
     pathsByStyle.set(key, { ...style, data: (pathsByStyle.get(key)?.data ?? '') + data });
   }
   return [...pathsByStyle.values()];
-}
-
-function thickenPath(path: PathPrimitive, extraWidth: number): PathPrimitive {
-  return {
-    ...path,
-    strokeWidth: (path.strokeWidth ?? 1) + extraWidth,
-    dashArray: path.dashArray?.map((length) => length * DASH_SCALE),
-  };
 }

@@ -1,21 +1,31 @@
-import { clamp, containsPoint, getCenter, getDistance, interpolatePoint, type Point } from '../geometry';
+import {
+  clamp,
+  containsPoint,
+  expandRect,
+  getCenter,
+  getDistance,
+  interpolatePoint,
+  type Point,
+} from '../geometry';
 import type { Scene, SceneConnection, SceneItem, SceneNode } from './scene';
 
 const LINE_TOLERANCE_PX = 14;
 /** A line across a shape without children takes less of it, so that the shape stays easy to hit. */
 const LINE_TOLERANCE_ON_SHAPE_PX = 6;
 const MAX_TOLERANCE_RATIO = 1 / 8;
+const TYPICAL_SHAPE_HEIGHT = 55;
+const LABEL_MARGIN_PX = 4;
 /** A shape smaller than this on screen, such as a junction, can be hit from beside it. */
 const MIN_TARGET_SIZE_PX = 28;
 
 /** Returns the item that a tap at `point`, in diagram coordinates, means at `zoom`. */
 export function findItemAt(scene: Scene, point: Point, zoom: number): SceneItem | null {
   const node = findInnermostNode(scene.nodes, point);
-  if (node && !scene.nodes.some(({ parentId }) => parentId === node.id)) {
+  if (node && isSolidAt(scene, node, point, zoom)) {
     const { width, height } = node.visibleBounds;
     const tolerance = Math.min(
       LINE_TOLERANCE_ON_SHAPE_PX / zoom,
-      Math.min(width, height) * MAX_TOLERANCE_RATIO,
+      Math.min(width, height, TYPICAL_SHAPE_HEIGHT) * MAX_TOLERANCE_RATIO,
     );
     const crossingLines = scene.connections.filter(
       ({ sourceId, targetId }) => sourceId !== node.id && targetId !== node.id,
@@ -38,6 +48,12 @@ export function findItemAt(scene: Scene, point: Point, zoom: number): SceneItem 
     minTargetSize / 2,
   );
   return nearbyLine ?? nearbyNode ?? node;
+}
+
+/** A container is background for its lines, except at its label. */
+function isSolidAt(scene: Scene, { id, labelBounds }: SceneNode, point: Point, zoom: number): boolean {
+  if (labelBounds && containsPoint(expandRect(labelBounds, LABEL_MARGIN_PX / zoom), point)) return true;
+  return !scene.nodes.some(({ parentId }) => parentId === id);
 }
 
 /** Of the nodes at `point` that no opaque node covers, returns the smallest. */

@@ -4,6 +4,8 @@ import { BLACK } from './colors';
 import { createPolylinePath, createRectPath } from './path';
 import type { PathPrimitive, Scene, SceneNode } from './scene';
 
+const OUTLINE_OPACITY = 0.3;
+const MIN_OUTLINE_PX = 0.4;
 const MAX_TEXT_BAR_COUNT = 3;
 
 interface NodeGroup {
@@ -20,7 +22,7 @@ export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] =
     data,
     fill,
     stroke: BLACK,
-    strokeOpacity: 0.3,
+    strokeOpacity: OUTLINE_OPACITY,
   }));
   const textBars = scene.nodes.flatMap(getTextBars).map(createRectPath).join('');
   const lines = scene.connections.map(({ points }) => createPolylinePath(points)).join('');
@@ -31,6 +33,14 @@ export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] =
   ];
   return paths.filter(({ data }) => data !== '');
 });
+
+/** The overview for drawing at `zoom`, with the outlines of its boxes widened so that they stay visible. */
+export function getOverviewAt(scene: Scene, zoom: number): PathPrimitive[] {
+  const strokeWidth = Math.max(1, MIN_OUTLINE_PX / zoom);
+  return buildOverview(scene).map((path) =>
+    path.strokeOpacity === OUTLINE_OPACITY ? { ...path, strokeWidth } : path,
+  );
+}
 
 /** Merging by color loses the paint order, so large boxes paint first and parents before their children. */
 function groupNodes(nodes: readonly SceneNode[]): NodeGroup[] {

@@ -1,5 +1,6 @@
 import type { Point, Rect } from '../geometry';
 import type { NodeKind } from '../model/diagram-content';
+import type { LineStyle } from './connections/line-styles';
 
 // A Scene is plain data in absolute diagram coordinates. Its consumers know no ArchiMate type.
 
@@ -90,6 +91,13 @@ export interface SceneConnection extends SceneItemFields {
   readonly targetId: string;
   /** The polyline from the source anchor to the target anchor, before bends are rounded and jumps added. */
   readonly points: readonly Point[];
+  /** The line without its ends, from which a selection redraws it thicker. */
+  readonly line: {
+    readonly data: string;
+    readonly color: string;
+    readonly width: number;
+    readonly style: LineStyle;
+  };
 }
 
 export type SceneItem = SceneNode | SceneConnection;

@@ -19,7 +19,7 @@ const FIT_MARGIN_PX = 8;
 const REVEAL_MARGIN_PX = 16;
 const MIN_READABLE_FONT_PX = 10;
 const TARGET_FONT_PX = 13;
-/** This much of the view stays on the canvas, however far the user pans. */
+/** This much of the view stays visible, however far the user pans. */
 const MIN_OVERLAP_PX = 96;
 
 export function toDiagramPoint(screenPoint: Point, viewport: Viewport, size: Size): Point {
@@ -62,17 +62,33 @@ export function zoomViewport(viewport: Viewport, zoom: number, focalPoint: Point
   return alignViewport(toDiagramPoint(focalPoint, viewport, size), focalPoint, limitedZoom, size);
 }
 
-/** Moves the diagram by `offset` screen pixels, as far as a part of `bounds` stays on the canvas. */
-export function panViewport(viewport: Viewport, offset: Point, bounds: Rect, size: Size): Viewport {
+/** Limits a shift of the shown range along one axis. `gap` runs from its start to the view's, in diagram pixels. */
+function limitShift(
+  shift: number,
+  gap: number,
+  viewLength: number,
+  shownLength: number,
+  zoom: number,
+): number {
+  'worklet';
+  const overlap = Math.min(MIN_OVERLAP_PX / zoom, viewLength, shownLength / 2);
+  // A view that a zoom or a panel has left beyond the limit does not jump back.
+  return clamp(shift, Math.min(0, gap + overlap - shownLength), Math.max(0, gap + viewLength - overlap));
+}
+
+/** Moves the diagram by `offset` screen pixels, as far as a part of `bounds` stays in the visible rectangle. */
+export function panViewport(
+  viewport: Viewport,
+  offset: Point,
+  bounds: Rect,
+  { size, visibleRect }: CanvasFrame,
+): Viewport {
   'worklet';
   const { zoom } = viewport;
-  const marginX = Math.max(0, size.width / 2 - MIN_OVERLAP_PX) / zoom;
-  const marginY = Math.max(0, size.height / 2 - MIN_OVERLAP_PX) / zoom;
-  return {
-    x: clamp(viewport.x - offset.x / zoom, bounds.x - marginX, bounds.x + bounds.width + marginX),
-    y: clamp(viewport.y - offset.y / zoom, bounds.y - marginY, bounds.y + bounds.height + marginY),
-    zoom,
-  };
+  const shown = toDiagramRect(visibleRect, viewport, size);
+  const shiftX = limitShift(-offset.x / zoom, bounds.x - shown.x, bounds.width, shown.width, zoom);
+  const shiftY = limitShift(-offset.y / zoom, bounds.y - shown.y, bounds.height, shown.height, zoom);
+  return { x: viewport.x + shiftX, y: viewport.y + shiftY, zoom };
 }
 
 /** Viewports that differ by less than half a screen pixel count as the same. */
@@ -113,7 +129,11 @@ export function centerItem(
     width: Math.min(label.width, (visibleRect.width - 2 * REVEAL_MARGIN_PX) / zoom),
     height: Math.min(label.height, (visibleRect.height - 2 * REVEAL_MARGIN_PX) / zoom),
   };
-  return alignViewport(getCenter(shownPart), getCenter(visibleRect), zoom, size);
+  const labelViewport = alignViewport(getCenter(shownPart), getCenter(visibleRect), zoom, size);
+  // A shape contains its label, so filling the visible rectangle with the shape keeps the label in it.
+  return item.kind === 'node'
+    ? keepVisible(item.bounds, labelViewport, { size, visibleRect })
+    : labelViewport;
 }
 
 /** The center of a bent connection's bounds can be far from its line, so its middle point stands for it. */

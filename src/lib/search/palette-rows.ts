@@ -1,5 +1,5 @@
 import type { View } from '../model/model';
-import type { GroupName } from './model-index';
+import type { GroupName, SearchableItem } from './model-index';
 import type { ResultGroup, SearchResult } from './search-model';
 
 export type PaletteRow = { readonly key: string } & (
@@ -33,6 +33,11 @@ export function listResultRows(
     if (isCollapsed) rows.push({ kind: 'showMore', key: `more ${groupName}`, groupName, hiddenCount });
     return rows;
   });
+}
+
+export function getRowItem(row: PaletteRow): SearchableItem | undefined {
+  if (row.kind === 'result') return row.result.item;
+  return row.kind === 'visitedView' ? row.view : undefined;
 }
 
 export function listVisitedRows(views: readonly View[]): PaletteRow[] {

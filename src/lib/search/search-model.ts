@@ -41,15 +41,17 @@ const Rank = {
   exactId: 1,
   namePrefix: 2,
   name: 3,
-  property: 4,
-  documentation: 5,
-  id: 6,
+  exactPropertyValue: 4,
+  property: 5,
+  documentation: 6,
+  id: 7,
 } as const;
 const FIELDS_BY_RANK: readonly MatchedField[] = [
   'name',
   'id',
   'name',
   'name',
+  'property',
   'property',
   'documentation',
   'id',
@@ -99,13 +101,21 @@ export function getMatchedText({ item, field }: SearchResult, query: ModelQuery)
 
 function createTextRanker(normalizedQuery: string): GetRank {
   const { length } = normalizedQuery;
+  // The query can be a value alone, or a key with its value.
+  const wholeValues = ['= ', PROPERTY_SEPARATOR].map(
+    (prefix) => prefix + normalizedQuery + PROPERTY_SEPARATOR,
+  );
   // The length comparisons skip the call for the empty fields that most relationships have.
   return ({ name, id, properties, documentation }) => {
     if (name === normalizedQuery) return Rank.exactName;
     if (id === normalizedQuery) return Rank.exactId;
     const nameOffset = name.length < length ? -1 : name.indexOf(normalizedQuery);
     if (nameOffset >= 0) return nameOffset === 0 ? Rank.namePrefix : Rank.name;
-    if (properties.length >= length && properties.includes(normalizedQuery)) return Rank.property;
+    if (properties.length >= length && properties.includes(normalizedQuery)) {
+      return wholeValues.some((value) => properties.includes(value))
+        ? Rank.exactPropertyValue
+        : Rank.property;
+    }
     if (documentation.length >= length && documentation.includes(normalizedQuery)) return Rank.documentation;
     return id.includes(normalizedQuery) ? Rank.id : NO_RANK;
   };

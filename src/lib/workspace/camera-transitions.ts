@@ -1,8 +1,10 @@
 import { fitViewport, isSameViewport, panViewport, type Viewport, zoomViewport } from '../diagram/viewport';
 import { getCenter, type Point, type Size } from '../geometry';
+import { getLayout } from '../layout';
 import { type Camera, FITTED_CAMERA } from './camera';
 import type { CanvasInset } from './canvas-insets';
 import { getCurrentEntry } from './history';
+import { closePanel } from './panel-transitions';
 import { getCanvasFrame, getCurrentScene, updateCamera, type WorkspaceState } from './workspace-state';
 
 const ZOOM_STEP_FACTOR = 1.25;
@@ -38,9 +40,10 @@ export function toggleFit(state: WorkspaceState, screenPoint: Point): WorkspaceS
   return isFitted ? zoomTo(state, 1, screenPoint) : fitView(state);
 }
 
-export function stepZoom(state: WorkspaceState, step: -1 | 1): WorkspaceState {
+/** A positive `step` zooms in, and can be fractional. */
+export function stepZoom(state: WorkspaceState, step: number, focalPoint?: Point): WorkspaceState {
   const { viewport } = getCurrentEntry(state.history).camera;
-  return viewport ? zoomTo(state, viewport.zoom * ZOOM_STEP_FACTOR ** step) : state;
+  return viewport ? zoomTo(state, viewport.zoom * ZOOM_STEP_FACTOR ** step, focalPoint) : state;
 }
 
 /** Moves the diagram by `offset` screen pixels. */
@@ -48,7 +51,7 @@ export function panBy(state: WorkspaceState, offset: Point): WorkspaceState {
   const { viewport } = getCurrentEntry(state.history).camera;
   const scene = getCurrentScene(state);
   return viewport && scene
-    ? moveViewport(state, panViewport(viewport, offset, scene.bounds, state.canvasSize))
+    ? moveViewport(state, panViewport(viewport, offset, scene.bounds, getCanvasFrame(state)))
     : state;
 }
 
@@ -56,7 +59,9 @@ export function panBy(state: WorkspaceState, offset: Point): WorkspaceState {
 export function resizeCanvas(state: WorkspaceState, canvasSize: Size): WorkspaceState {
   if (canvasSize.width === state.canvasSize.width && canvasSize.height === state.canvasSize.height)
     return state;
-  const resized = { ...state, canvasSize };
+  // The sidebar would turn into a modal sheet over the canvas.
+  const losesSidebar = getLayout(state.canvasSize) === 'wide' && getLayout(canvasSize) !== 'wide';
+  const resized = { ...(losesSidebar ? closePanel(state, 'browser') : state), canvasSize };
   return getCurrentEntry(state.history).camera.isFitted ? fitView(resized) : resized;
 }
 

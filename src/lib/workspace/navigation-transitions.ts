@@ -75,3 +75,10 @@ export function stepHistory(state: WorkspaceState, step: -1 | 1): WorkspaceState
   if (!scene || !item) return closePanel(stepped, 'properties');
   return { ...stepped, subjects: [getSubjectOfItem(item, scene.viewId)] };
 }
+
+/** Steps back if that leads to the view, so that retracing a step does not lengthen the history. */
+export function returnToView(state: WorkspaceState, viewId: string): WorkspaceState {
+  const { entries, index } = state.history;
+  if (entries[index - 1]?.viewId !== viewId) return enterView(state, viewId);
+  return { ...state, history: { entries, index: index - 1 } };
+}

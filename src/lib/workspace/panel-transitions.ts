@@ -11,7 +11,7 @@ import {
 const MODAL_PANELS: readonly PanelName[] = ['palette', 'export', 'warnings'];
 
 /** The browser is a modal sheet in the compact layouts, and a sidebar in the wide one. */
-export function isModalPanel(state: Pick<WorkspaceState, 'canvasSize'>, panel: PanelName): boolean {
+export function isModalPanel(state: WorkspaceState, panel: PanelName): boolean {
   return MODAL_PANELS.includes(panel) || (panel === 'browser' && getLayout(state.canvasSize) !== 'wide');
 }
 

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { createAppLocale } from './app-locale';
 import { createExportServices } from './export-services';
 import { createHardwareKeys } from './hardware-keys';
-import { backButton, softKeyboard } from './input';
+import { backButton, mouseWheel, softKeyboard } from './input';
 import { createIncomingFiles, filePicker } from './source-files';
 import { assetReader, createCacheStore, createDocumentStore } from './storage';
 import { clipboard, createKeepAwake, createSystemUi, screenReader } from './system';
@@ -22,6 +22,7 @@ export function createExpoServices(): Services {
     assetReader,
     hardwareKeys: createHardwareKeys(),
     softKeyboard,
+    mouseWheel,
     backButton,
     appLocale: createAppLocale(),
     systemUi: createSystemUi(),

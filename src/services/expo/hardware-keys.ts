@@ -2,7 +2,7 @@ import { useKeyEventListener } from 'expo-key-event';
 import { useEffect } from 'react';
 import { AppState, Platform, TextInput } from 'react-native';
 
-import type { KeyPress } from '@/lib/shortcuts';
+import { appliesInTextField, type KeyPress } from '@/lib/shortcuts';
 import { LoggiaDevice, type NativeKeyEvent } from '@/modules/loggia-device';
 
 import type { HardwareKeys } from '../input';
@@ -22,8 +22,8 @@ function isTextFieldFocused(): boolean {
 function dispatchKeyEvent({ code, character, hasCommand, hasShift, hasAlt }: NativeKeyEvent): void {
   const key = getKeyName(code, character);
   if (key === undefined || hasAlt) return;
-  if (hasCommand || key === 'Escape' || !isTextFieldFocused())
-    keyHandlers.dispatch({ key, hasCommand, hasShift });
+  const keyPress = { key, hasCommand, hasShift };
+  if (appliesInTextField(keyPress) || !isTextFieldFocused()) keyHandlers.dispatch(keyPress);
 }
 
 /**

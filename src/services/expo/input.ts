@@ -2,7 +2,7 @@ import { BackHandler, Dimensions, Keyboard, Platform, type KeyboardMetrics } fro
 
 import { LoggiaDevice } from '@/modules/loggia-device';
 
-import type { BackButton, SoftKeyboard } from '../input';
+import type { BackButton, MouseWheel, SoftKeyboard } from '../input';
 
 /** `frame` is in window coordinates. A floating iPad keyboard does not reach the bottom edge and gives 0. */
 function getDockedHeight(frame: KeyboardMetrics): number {
@@ -43,6 +43,17 @@ const androidSoftKeyboard: SoftKeyboard = {
 };
 
 export const softKeyboard = Platform.OS === 'ios' ? iosSoftKeyboard : androidSoftKeyboard;
+
+/** On iOS the pan recognizer receives the wheel itself, so only Android has events to report. */
+export const mouseWheel: MouseWheel = {
+  subscribe(listener) {
+    if (Platform.OS !== 'android') return () => {};
+    const subscription = LoggiaDevice.addListener('onMouseWheel', ({ x, y, scrollX, scrollY, hasCommand }) =>
+      listener({ pointer: { x, y }, notches: { x: scrollX, y: -scrollY }, hasCommand }),
+    );
+    return () => subscription.remove();
+  },
+};
 
 export const backButton: BackButton = {
   subscribe(listener) {

@@ -70,6 +70,7 @@ describe('a screen reader', () => {
   it('has its focus moved into a sheet and back', async () => {
     const services = await renderWorkspace({ model });
     pressButton('Export or print');
+    await act(() => jest.advanceTimersByTimeAsync(200));
     expect(services.screenReader.focusedViews).toHaveLength(1);
     pressButton('Close');
     expect(services.screenReader.focusedViews).toHaveLength(2);
@@ -104,11 +105,27 @@ describe('Present', () => {
   });
 });
 
+it('returns an expanded sheet to half height when the selection changes', async () => {
+  await renderWorkspace({ model });
+  performAction('increment');
+  performAction('activate');
+  pressButton('Expand panel');
+  performAction('increment');
+  expect(screen.getByRole('button', { name: 'Expand panel' })).toBeOnTheScreen();
+});
+
 describe('keys', () => {
   it('zoom to 100%', async () => {
     const services = await renderWorkspace({ model });
     pressKey(services.hardwareKeys, '0', { hasCommand: true });
     expect(screen.getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('do not change the view beneath a dialog', async () => {
+    const services = await renderWorkspace({ model, windowSize: WIDE_SIZE });
+    pressButton('Export or print');
+    pressKey(services.hardwareKeys, 'PageDown');
+    expect(screen.getByLabelText('Diagram: First', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('toggle the grid', async () => {

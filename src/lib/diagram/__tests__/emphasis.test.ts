@@ -4,13 +4,14 @@ import { createConnection, createNode } from '@/test/fixtures/model-builder';
 import { createScene } from '@/test/fixtures/scene-builder';
 
 import { buildEmphasis } from '../emphasis';
+import { getPathBounds } from '../path';
 
 const scene = createScene(
   ['a', 'b', 'c', 'd'].map((id, index) => createNode({ id, x: index * 200 })),
   [
     createConnection({ id: 'a-b', sourceId: 'a', targetId: 'b', lineStyle: 'dashed', targetEnd: 'hollow' }),
     createConnection({ id: 'b-c', sourceId: 'b', targetId: 'c' }),
-    createConnection({ id: 'c-d', sourceId: 'c', targetId: 'd' }),
+    createConnection({ id: 'c-d', sourceId: 'c', targetId: 'd', targetEnd: 'open' }),
   ],
 );
 
@@ -23,12 +24,16 @@ it('thickens the incoming and outgoing lines of a shape', () => {
 });
 
 it('keeps a dashed line dashed and a solid line solid', () => {
-  expect(emphasizeItem('b').lines.map(({ dashArray }) => dashArray)).toEqual([[6, 6], undefined]);
+  expect(emphasizeItem('b').lines.map(({ dashArray }) => dashArray)).toEqual([[6.4, 6.4], undefined]);
 });
 
-it('keeps the shape and fill of a line end', () => {
-  const { data, fill } = scene.itemsById.get('a-b').primitives[1];
-  expect(emphasizeItem('a-b').ends).toMatchObject([{ data, fill, strokeWidth: 2 }]);
+it('keeps a hollow end hollow', () => {
+  expect(emphasizeItem('a-b').ends).toMatchObject([{ fill: scene.itemsById.get('a-b').primitives[1].fill }]);
+});
+
+it('enlarges an open arrow with its line, so that it stays open', () => {
+  const [arrow] = emphasizeItem('c-d').ends;
+  expect([arrow.fill, getPathBounds(arrow.data).height]).toEqual([undefined, 16]);
 });
 
 it('merges lines of one style into one path', () => {

@@ -59,6 +59,18 @@ it('prefers a line to the container behind it', () => {
   expect(findIdAt(createScene([group], [line]), 500, 40)).toBe('line');
 });
 
+it("prefers a container's label to a line near it", () => {
+  const group = createNode({
+    id: 'group',
+    kind: 'group',
+    label: 'Sales',
+    width: 1200,
+    height: 200,
+    children: [source, target],
+  });
+  expect(findIdAt(createScene([group], [line]), 600, 8, 0.3)).toBe('group');
+});
+
 it('prefers a shape to the line that ends on it', () => {
   expect(findIdAt(createScene([source, target], [line]), 118, 30)).toBe('source-node');
 });

@@ -81,18 +81,18 @@ describe('panViewport', () => {
   const bounds = { x: -500, y: -500, width: 1000, height: 1000 };
 
   it('moves the diagram with the finger', () => {
-    expect(panViewport({ ...origin, zoom: 2 }, { x: 40, y: -20 }, bounds, size)).toEqual({
+    expect(panViewport({ ...origin, zoom: 2 }, { x: 40, y: -20 }, bounds, frame)).toEqual({
       x: -20,
       y: 10,
       zoom: 2,
     });
   });
 
-  it('never moves the view off the canvas', () => {
+  it('never moves the view out of the visible rectangle', () => {
     fc.assert(
-      fc.property(anyViewport, fc.integer(), fc.integer(), (viewport, x, y) => {
-        const screenRect = toScreenRect(bounds, panViewport(viewport, { x, y }, bounds, size), size);
-        expect(intersectsRect(screenRect, { x: 0, y: 0, ...size })).toBe(true);
+      fc.property(anyViewport, fc.integer(), fc.integer(), ({ zoom }, x, y) => {
+        const viewport = panViewport({ x: 0, y: 150 / zoom, zoom }, { x, y }, bounds, frame);
+        expect(intersectsRect(toScreenRect(bounds, viewport, size), frame.visibleRect)).toBe(true);
       }),
     );
   });

@@ -103,9 +103,11 @@ function createSceneConnection(
 ): SceneConnection {
   const cutout = labelLayout && expandRect(labelLayout.bounds, LABEL_CLEARANCE);
   const width = connection.lineWidth ?? 1;
+  const color = connection.lineColor ?? DEFAULT_LINE_COLOR;
+  const data = createLineData(points[0], createLinePieces(polyline, jumps), cutout);
   const primitives: Primitive[] = createLinePrimitives(
-    createLineData(points[0], createLinePieces(polyline, jumps), cutout),
-    { color: connection.lineColor ?? DEFAULT_LINE_COLOR, width, dashArray: style.dashArray },
+    data,
+    { color, width, dashArray: style.dashArray },
     ends,
   );
   if (labelLayout) primitives.push(labelLayout.primitive);
@@ -116,6 +118,7 @@ function createSceneConnection(
     sourceId: connection.sourceId,
     targetId: connection.targetId,
     points,
+    line: { data, color, width, style },
     label,
     labelBounds: labelLayout?.bounds ?? null,
     fontSize: getTextStyle(connection).fontSize,

@@ -40,6 +40,13 @@ describe('findBestResult', () => {
 });
 
 describe('searchModel', () => {
+  it.each(['abb18', 'Code = ABB18'])('ranks the whole property value first for %s', async (query) => {
+    const elements = ['ABB183', 'ABB18'].map((value) =>
+      createElement({ id: `id ${value.length}`, properties: [{ key: 'Code', value }] }),
+    );
+    expect(listResults(await search({ elements }, query))).toEqual(['id 5 property', 'id 6 property']);
+  });
+
   it('lists shorter names first within a rank', async () => {
     const elements = ['Server 10', 'Server 2'].map((name) => createElement({ id: name, name }));
     expect(listResults(await search({ elements }, 'server'))).toEqual(['Server 2 name', 'Server 10 name']);

@@ -95,6 +95,13 @@ describe('history', () => {
     expect(workspace.getState().history).toMatchObject({ entries: { length: 100 }, index: 99 });
   });
 
+  it('steps back when a panel returns to the previous view', () => {
+    const workspace = createWorkspace();
+    workspace.openView('b');
+    workspace.returnToView('a');
+    expect(workspace.getState().history).toMatchObject({ entries: { length: 2 }, index: 0 });
+  });
+
   it('stays put at either end', () => {
     const workspace = createWorkspace();
     workspace.stepHistory(-1);
@@ -141,6 +148,13 @@ describe('the camera', () => {
     workspace.activateItem('shape');
     workspace.setInset('sheet', SHEET_INSET);
     expect(workspace.getViewport().zoom).toBe(zoom);
+  });
+
+  it('refits a fitted view beside a side panel', () => {
+    const workspace = createWorkspace({ size: WIDE_SIZE });
+    workspace.activateItem('shape');
+    workspace.setInset('panel', { edge: 'right', extent: 1100 });
+    expect(workspace.isItemVisible('link')).toBe(true);
   });
 
   it('returns to the fit when that panel closes', () => {
@@ -210,6 +224,12 @@ describe('panels', () => {
     workspace.openPanel('browser');
     workspace.showProperties({ kind: 'model' });
     expect(workspace.getVisiblePanels()).toEqual(expected);
+  });
+
+  it('closes the sidebar when the window narrows', () => {
+    const workspace = createWorkspace({ size: WIDE_SIZE });
+    workspace.resizeCanvas(PHONE_SIZE);
+    expect(workspace.getVisiblePanels()).toEqual([]);
   });
 
   it('brings back the sheet below the one that closes', () => {

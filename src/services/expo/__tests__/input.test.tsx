@@ -1,8 +1,8 @@
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
-import { deviceState } from '@/test/fakes/loggia-device';
+import { deviceState, emitDeviceEvent } from '@/test/fakes/loggia-device';
 
-import { backButton, softKeyboard } from '../input';
+import { backButton, mouseWheel, softKeyboard } from '../input';
 import { describeOnAndroid, describeOnIos } from './platform-utils';
 
 jest.mock('@/modules/loggia-device', () => jest.requireActual('@/test/fakes/loggia-device'));
@@ -66,5 +66,14 @@ describeOnAndroid('back button', () => {
     DeviceEventEmitter.emit('hardwareBackPress');
     unsubscribers.forEach((unsubscribeListener) => unsubscribeListener());
     expect(calls).toEqual(['third', 'second']);
+  });
+});
+
+describeOnAndroid('mouse wheel', () => {
+  test('reports a turn away from the user as scrolling up', () => {
+    const steps = [];
+    mouseWheel.subscribe((step) => steps.push(step));
+    emitDeviceEvent('onMouseWheel', { x: 10, y: 20, scrollX: 0, scrollY: 1, hasCommand: false });
+    expect(steps).toEqual([{ pointer: { x: 10, y: 20 }, notches: { x: 0, y: -1 }, hasCommand: false }]);
   });
 });
