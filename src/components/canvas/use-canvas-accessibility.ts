@@ -1,5 +1,6 @@
 import type { ViewProps } from 'react-native';
 
+import { getSceneItemName } from '@/components/properties/descriptions';
 import type { Scene } from '@/lib/diagram/scene';
 import { clamp } from '@/lib/geometry';
 import { getNodesInReadingOrder } from '@/lib/search/reading-order';
@@ -39,7 +40,7 @@ export function useCanvasAccessibility(scene: Scene): ViewProps {
       ? t('workspace.shapeAnnouncement', {
           index: selectedIndex + 1,
           total,
-          name: selectedNode.label,
+          name: getSceneItemName(model, selectedNode, t),
           type: getSceneItemTypeName(model, selectedNode, t),
         })
       : t('common.shapeCount', { count: total }),
