@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { DurationMs, Shadows, Sizes, Spacing } from '@/constants/theme';
+import { MAX_TOOLBAR_FONT_SCALE, DurationMs, Shadows, Sizes, Spacing } from '@/constants/theme';
 import { useTheme } from '@/store/theme-store';
 
 const TRACK = { width: 50, height: 30, inset: 3 };
@@ -34,7 +34,7 @@ export function LinkRow({
       trailing={
         <>
           {value !== undefined && (
-            <AppText color="textMuted" style={styles.value}>
+            <AppText color="textMuted" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE} style={styles.value}>
               {value}
             </AppText>
           )}

@@ -14,7 +14,7 @@ import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 7.5;
 /** The part of a phone's top bar that the title's text cannot use. */
 const CONTROLS_WIDTH = 190;
 
