@@ -1,6 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import type { ScrollPosition } from '@/components/ui/virtual-list';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { findDestination } from '@/lib/search/find-destination';
 import type { GroupName, SearchableItem } from '@/lib/search/model-index';
@@ -12,7 +11,7 @@ import { usePaletteQuery } from '@/store/palette-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import { PaletteFrame } from './palette-frame';
-import { PaletteResults } from './palette-results';
+import { PaletteResults, type SavedScrollPosition } from './palette-results';
 import { type CompletedSearch, useModelSearch } from './use-model-search';
 import { useMovedItem } from './use-moved-item';
 
@@ -23,7 +22,8 @@ export function PalettePanel(): ReactNode {
   const actions = useWorkspaceActions();
   const query = usePaletteQuery();
   const [expandedGroupNames, setExpandedGroupNames] = useState<readonly GroupName[]>([]);
-  const scrollPositionRef = useRef<ScrollPosition>(undefined);
+  const scrollPositionRef = useRef<SavedScrollPosition>(undefined);
+  const [listKey, setListKey] = useState(0);
   // The query for which the user pressed Enter before its search completed.
   const submittedQueryRef = useRef<ModelQuery | null>(null);
   const isVisible = visiblePanels.includes('palette');
@@ -43,6 +43,8 @@ export function PalettePanel(): ReactNode {
   }
 
   const search = useModelSearch(model, query, (completedSearch) => {
+    // A scrolled list can still be restoring its position, so new results get a new list.
+    if (scrollPositionRef.current) setListKey((key) => key + 1);
     scrollPositionRef.current = undefined;
     setExpandedGroupNames([]);
     if (isVisible && submittedQueryRef.current === completedSearch.query) chooseBestResult(completedSearch);
@@ -73,6 +75,7 @@ export function PalettePanel(): ReactNode {
   return (
     <PaletteFrame onSubmit={submitQuery} onClose={closePalette}>
       <PaletteResults
+        key={listKey}
         shownSearch={shownSearch}
         isIndexing={!isQueryEmpty && !search}
         rows={rows}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -16,6 +16,11 @@ import { useModel } from '@/store/workspace-store';
 import { PaletteRowView } from './palette-row-view';
 import type { CompletedSearch } from './use-model-search';
 
+export interface SavedScrollPosition {
+  readonly search: CompletedSearch | null;
+  readonly position: ScrollPosition;
+}
+
 interface PaletteResultsProps {
   /** The search that produced `rows`, or `null` if they list the visited views. */
   shownSearch: CompletedSearch | null;
@@ -26,7 +31,7 @@ interface PaletteResultsProps {
   /** True if the arrow keys chose `activeItem`, so that the list follows it. */
   followsActiveItem: boolean;
   /** Outlives the list, so that the next opening restores it. */
-  scrollPositionRef: RefObject<ScrollPosition | undefined>;
+  scrollPositionRef: RefObject<SavedScrollPosition | undefined>;
   onChoose: (item: SearchableItem) => void;
   onExpand: (groupName: GroupName) => void;
 }
@@ -47,10 +52,6 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
   const { t } = useTranslator();
   const model = useModel();
   const listRef = useRef<FlashListRef<PaletteRow>>(null);
-
-  useLayoutEffect(() => {
-    if (!scrollPositionRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [shownSearch, scrollPositionRef]);
 
   const followedIndex = followsActiveItem ? rows.findIndex((row) => getRowItem(row) === activeItem) : -1;
   useEffect(() => {
@@ -79,8 +80,10 @@ export function PaletteResults(props: PaletteResultsProps): ReactNode {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       onScrollBeginDrag={Keyboard.dismiss}
-      getInitialPosition={() => scrollPositionRef.current}
-      onPositionChange={(position) => (scrollPositionRef.current = position)}
+      getInitialPosition={() =>
+        scrollPositionRef.current?.search === shownSearch ? scrollPositionRef.current.position : undefined
+      }
+      onPositionChange={(position) => (scrollPositionRef.current = { search: shownSearch, position })}
       renderItem={({ item }) => (
         <PaletteRowView
           model={model}
