@@ -1,7 +1,7 @@
 import { writeExchangeItem, writeExchangeModel } from '@/test/fixtures/exchange-file';
 import { writeTag, writeTextTag } from '@/test/fixtures/native-file';
 
-import { expectCurrentView, getButton, openFile } from './support/actions';
+import { expectCurrentView, getButton, openFile, waitForCanvas } from './support/actions';
 import { expect, test } from './support/test';
 
 const writeElement = (typeName, name) => writeExchangeItem('element', typeName, { id: name, name });
@@ -86,6 +86,7 @@ test('the browser scrolls to the current view, and keeps its scroll position', a
   await openFile(page, createFile(Array.from({ length: 200 }, (_, index) => `Step ${200 - index}`)));
   await openBrowser(page);
   await expect(getButton(page, 'Step 200, 1 shape')).toBeInViewport({ ratio: 1 });
+  await waitForCanvas(page);
 
   const row = getButton(page, 'Step 195, 1 shape');
   await row.hover();

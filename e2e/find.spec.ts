@@ -78,10 +78,13 @@ test('Ctrl+F selects the query, so that typing replaces it @wide', async ({ page
   await expect(getField(page)).toHaveValue('depot');
 });
 
-test('the field has the focus again after a dialog above it closes', async ({ page }) => {
-  await page.setViewportSize({ width: 1280, height: 860 });
-  await expect(getButton(page, 'Zoom in')).toBeVisible();
-  await page.keyboard.press('Control+k');
-  await page.keyboard.press('Escape');
-  await expect(getField(page)).toBeFocused();
+test.describe('in the wide layout', () => {
+  test.use({ viewport: { width: 1280, height: 860 } });
+
+  test('the field has the focus again after a dialog above it closes', async ({ page }) => {
+    await page.keyboard.press('Control+k');
+    await expect(page.getByRole('searchbox', { name: 'Search the model' })).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(getField(page)).toBeFocused();
+  });
 });

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { getScrollPosition, VirtualList } from '@/components/ui/virtual-list';
+import { getScrollPosition, scrollToRow, VirtualList } from '@/components/ui/virtual-list';
 import { type BrowserRow, type Expansion, filterTree, flattenTree } from '@/lib/browser/browser-rows';
 import { type BrowserTab, getBrowserTree } from '@/lib/browser/browser-tree';
 import type { Element, View } from '@/lib/model/model';
@@ -15,8 +15,6 @@ import { useModel, useWorkspace, useWorkspaceActions } from '@/store/workspace-s
 
 import { EntryRow, GroupRow } from './browser-list-rows';
 import type { BrowserState } from './use-browser-state';
-
-const MAX_SCROLL_ATTEMPTS = 3;
 
 /** Reads the saved scroll position of the tab on mount, so it needs a `key` per tab. */
 export function BrowserList({ state }: { state: BrowserState }): ReactNode {
@@ -52,7 +50,7 @@ function RowList({ state: { tab, tabState, consumeViewChange }, rows, query }: R
 
   const revealCurrentView = useEffectEvent(() => {
     const index = rows.findIndex((row) => row.key === view?.id);
-    if (list.current && index >= 0 && consumeViewChange()) void scrollIntoView(list.current, index);
+    if (list.current && index >= 0 && consumeViewChange()) scrollIntoView(list.current, index);
   });
   useEffect(() => {
     if (isReady) revealCurrentView();
@@ -106,16 +104,11 @@ function RowList({ state: { tab, tabState, consumeViewChange }, rows, query }: R
   );
 }
 
-/** Centers the row at `index`, unless it is fully visible already. A scroll corrects estimated row heights, so it repeats. */
-async function scrollIntoView(list: FlashListRef<BrowserRow>, index: number): Promise<void> {
-  for (let attempt = 0; attempt < MAX_SCROLL_ATTEMPTS && !isRowVisible(list, index); attempt++) {
-    await list.scrollToIndex({ index, viewPosition: 0.5 });
-  }
-}
-
-function isRowVisible(list: FlashListRef<BrowserRow>, index: number): boolean {
+/** Centers the row at `index`, unless it is fully visible already. */
+function scrollIntoView(list: FlashListRef<BrowserRow>, index: number): void {
   const rowTop = -(getScrollPosition(list, index)?.offset ?? 0);
-  return rowTop >= 0 && rowTop + (list.getLayout(index)?.height ?? 0) <= list.getWindowSize().height;
+  const spareHeight = list.getWindowSize().height - (list.getLayout(index)?.height ?? 0);
+  if (rowTop < 0 || rowTop > spareHeight) void scrollToRow(list, { index, viewOffset: -spareHeight / 2 });
 }
 
 function EmptyList({ tab, query }: { tab: BrowserTab; query: string }): ReactNode {

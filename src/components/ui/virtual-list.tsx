@@ -33,6 +33,20 @@ export function getScrollPosition<Item>(list: FlashListRef<Item>, index: number)
   return { rowKey, offset: list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - layout.y };
 }
 
+interface ScrollTarget {
+  readonly index: number;
+  /** The distance from the top of the row down to the top of the viewport. */
+  readonly viewOffset: number;
+}
+
+/** `scrollToIndex` measures the rows on the way but stops short near the end, where an exact scroll follows it. */
+export async function scrollToRow<Item>(list: FlashListRef<Item>, target: ScrollTarget): Promise<void> {
+  await list.scrollToIndex(target);
+  const offset = (list.getLayout(target.index)?.y ?? 0) + target.viewOffset;
+  const isNearEnd = offset > list.getChildContainerDimensions().height - list.getWindowSize().height;
+  if (isNearEnd) list.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+}
+
 /** A virtualized list that fills the rest of its panel. */
 export function VirtualList<Item>({
   ref,
@@ -47,7 +61,7 @@ export function VirtualList<Item>({
   const [isLoaded, setIsLoaded] = useState(false);
 
   const finishLoading = useEffectEvent(async () => {
-    if (initialScroll) await listRef.current?.scrollToIndex(initialScroll);
+    if (initialScroll && listRef.current) await scrollToRow(listRef.current, initialScroll);
     onReady?.();
   });
   // `initialScrollIndex` has no offset, and FlashList reapplies it in a timeout after each render that has it.
@@ -82,7 +96,7 @@ export function VirtualList<Item>({
 function findScrollTarget<Item>(
   { data, keyExtractor }: FlashListProps<Item>,
   position: ScrollPosition | undefined,
-): { index: number; viewOffset: number } | undefined {
+): ScrollTarget | undefined {
   if (!position || !data) return undefined;
   const index = data.findIndex((item, itemIndex) => keyExtractor?.(item, itemIndex) === position.rowKey);
   return index < 0 ? undefined : { index, viewOffset: position.offset };
