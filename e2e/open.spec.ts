@@ -82,3 +82,11 @@ test("a long press opens a card's menu, which stays open when the finger lifts",
   await page.waitForTimeout(500);
   await expect(getButton(page, 'Remove from Recent')).toBeVisible();
 });
+
+test("a tap on the backdrop closes a card's menu", async ({ page }) => {
+  await openSample(page);
+  await getButton(page, 'Home').click();
+  await getButton(page, 'Options for Harbor Books').click();
+  await page.getByTestId('backdrop').tap({ position: { x: 200, y: 100 } });
+  await expect(getButton(page, 'Remove from Recent')).toBeHidden();
+});

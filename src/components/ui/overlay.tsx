@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -21,22 +21,28 @@ interface OverlayProps {
 export function Overlay({ isModal = false, onBackdropPress, style, children }: OverlayProps): ReactNode {
   return (
     <View accessibilityViewIsModal={isModal} style={[styles.overlay, style]}>
-      {isModal && (
-        <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
-          <Pressable
-            testID="backdrop"
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            // `onPress` would also fire in a browser when the long press that opened the panel ends.
-            onPressOut={onBackdropPress}
-            style={styles.backdrop}
-          />
-        </Animated.View>
-      )}
+      {isModal && <Backdrop onPress={onBackdropPress} />}
       {children}
       {isModal && <TouchGuard />}
     </View>
+  );
+}
+
+/** Only a press that began on the backdrop counts, so the end of the long press that opened the panel does not. */
+function Backdrop({ onPress }: { onPress?: () => void }): ReactNode {
+  const hasPressBegun = useRef(false);
+  return (
+    <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
+      <Pressable
+        testID="backdrop"
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPressIn={() => (hasPressBegun.current = true)}
+        onPress={() => hasPressBegun.current && onPress?.()}
+        style={styles.backdrop}
+      />
+    </Animated.View>
   );
 }
 
