@@ -6,7 +6,7 @@ import { createRequiredContext } from './create-required-context';
 import { ScreenActivityContext } from './screen-activity-store';
 import { useServices } from './services-store';
 
-export type ShortcutHandlers = Partial<Record<ShortcutName, () => void>>;
+type ShortcutHandlers = Partial<Record<ShortcutName, () => void>>;
 
 /** Returns true if it handled the shortcut. */
 type ShortcutListener = (name: ShortcutName) => boolean;

@@ -5,7 +5,7 @@ import { Path, Rect } from 'react-native-svg';
 import { Primitives, SceneItems } from '@/components/diagram/scene-items';
 import { DiagramColors, Radius } from '@/constants/theme';
 import { createGridPath } from '@/lib/diagram/grid';
-import { buildOverview, getOverviewAt } from '@/lib/diagram/overview';
+import { buildOverview } from '@/lib/diagram/overview';
 import { type DetailPlan, planOverview } from '@/lib/diagram/raster-plan';
 import type { Scene } from '@/lib/diagram/scene';
 import { getIntersection } from '@/lib/geometry';
@@ -56,7 +56,7 @@ export function DetailLayer({ scene, plan, showsGrid }: DetailLayerProps): React
       {plan.items ? (
         <SceneItems items={plan.items} />
       ) : (
-        <Primitives primitives={getOverviewAt(scene, plan.zoom)} />
+        <Primitives primitives={buildOverview(scene, plan.zoom)} />
       )}
     </RasterLayer>
   );

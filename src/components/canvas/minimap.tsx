@@ -9,7 +9,7 @@ import { Primitives } from '@/components/diagram/scene-items';
 import { FindMinimapMarks } from '@/components/find/find-minimap-marks';
 import { Toolbar } from '@/components/ui/toolbar';
 import { DiagramColors, Radius, Spacing } from '@/constants/theme';
-import { getOverviewAt } from '@/lib/diagram/overview';
+import { buildOverview } from '@/lib/diagram/overview';
 import type { Scene } from '@/lib/diagram/scene';
 import { alignViewport, toDiagramRect, type Viewport } from '@/lib/diagram/viewport';
 import { getViewBox } from '@/lib/export/svg-elements';
@@ -74,7 +74,7 @@ export function Minimap({ scene, liveViewport, onMoveEnd }: MinimapProps): React
         >
           <View style={styles.content}>
             <Svg {...mapSize} viewBox={getViewBox(region)}>
-              <Primitives primitives={getOverviewAt(scene, zoom)} />
+              <Primitives primitives={buildOverview(scene, zoom)} />
               <FindMinimapMarks zoom={zoom} />
             </Svg>
             <Animated.View style={[styles.indicator, indicatorStyle]} />

@@ -1,5 +1,5 @@
 import { useBackButton } from '@/hooks/use-dismiss';
-import { type ShortcutHandlers, useShortcuts } from '@/store/shortcut-store';
+import { useShortcuts } from '@/store/shortcut-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
 import type { CanvasToggles } from './use-canvas-toggles';
@@ -34,24 +34,26 @@ export function WorkspaceShortcuts({ toggles }: { toggles: CanvasToggles }): nul
 
   // Some presentation remotes send the left and right arrows, and a fitted view has no need to pan.
   const arrowsStepViews = isPresenting && camera.isFitted;
-  const canvasHandlers: ShortcutHandlers = {
-    goBack: () => actions.stepHistory(-1),
-    goForward: () => actions.stepHistory(1),
-    previousView: () => stepView(-1),
-    nextView: () => stepView(1),
-    togglePresenting: isPresenting || !view ? actions.stopPresenting : actions.startPresenting,
-    zoomIn: () => actions.stepZoom(1),
-    zoomOut: () => actions.stepZoom(-1),
-    zoomToActualSize: () => actions.zoomTo(1),
-    fitView: actions.fitView,
-    moveLeft: () => (arrowsStepViews ? stepView(-1) : actions.panBy({ x: PAN_STEP_PX, y: 0 })),
-    moveRight: () => (arrowsStepViews ? stepView(1) : actions.panBy({ x: -PAN_STEP_PX, y: 0 })),
-    moveUp: () => actions.panBy({ x: 0, y: PAN_STEP_PX }),
-    moveDown: () => actions.panBy({ x: 0, y: -PAN_STEP_PX }),
-    toggleGrid: toggles.toggleGrid,
-    toggleMinimap: toggles.toggleMinimap,
-  };
-  useShortcuts(hasModalPanel ? {} : canvasHandlers);
+  useShortcuts(
+    {
+      goBack: () => actions.stepHistory(-1),
+      goForward: () => actions.stepHistory(1),
+      previousView: () => stepView(-1),
+      nextView: () => stepView(1),
+      togglePresenting: isPresenting || !view ? actions.stopPresenting : actions.startPresenting,
+      zoomIn: () => actions.stepZoom(1),
+      zoomOut: () => actions.stepZoom(-1),
+      zoomToActualSize: () => actions.zoomTo(1),
+      fitView: actions.fitView,
+      moveLeft: () => (arrowsStepViews ? stepView(-1) : actions.panBy({ x: PAN_STEP_PX, y: 0 })),
+      moveRight: () => (arrowsStepViews ? stepView(1) : actions.panBy({ x: -PAN_STEP_PX, y: 0 })),
+      moveUp: () => actions.panBy({ x: 0, y: PAN_STEP_PX }),
+      moveDown: () => actions.panBy({ x: 0, y: -PAN_STEP_PX }),
+      toggleGrid: toggles.toggleGrid,
+      toggleMinimap: toggles.toggleMinimap,
+    },
+    !hasModalPanel,
+  );
 
   return null;
 }

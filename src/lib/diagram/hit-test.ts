@@ -10,7 +10,7 @@ import {
 import type { Scene, SceneConnection, SceneItem, SceneNode } from './scene';
 
 const LINE_TOLERANCE_PX = 14;
-/** A line across a shape without children takes less of it, so that the shape stays easy to hit. */
+/** A line across a label or a shape without children takes less of it, so that the shape stays easy to hit. */
 const LINE_TOLERANCE_ON_SHAPE_PX = 6;
 const MAX_TOLERANCE_RATIO = 1 / 8;
 const TYPICAL_SHAPE_HEIGHT = 55;
@@ -21,7 +21,7 @@ const MIN_TARGET_SIZE_PX = 28;
 /** Returns the item that a tap at `point`, in diagram coordinates, means at `zoom`. */
 export function findItemAt(scene: Scene, point: Point, zoom: number): SceneItem | null {
   const node = findInnermostNode(scene.nodes, point);
-  if (node && isSolidAt(scene, node, point, zoom)) {
+  if (node && isForegroundAt(scene, node, point, zoom)) {
     const { width, height } = node.visibleBounds;
     const tolerance = Math.min(
       LINE_TOLERANCE_ON_SHAPE_PX / zoom,
@@ -51,7 +51,7 @@ export function findItemAt(scene: Scene, point: Point, zoom: number): SceneItem 
 }
 
 /** A container is background for its lines, except at its label. */
-function isSolidAt(scene: Scene, { id, labelBounds }: SceneNode, point: Point, zoom: number): boolean {
+function isForegroundAt(scene: Scene, { id, labelBounds }: SceneNode, point: Point, zoom: number): boolean {
   if (labelBounds && containsPoint(expandRect(labelBounds, LABEL_MARGIN_PX / zoom), point)) return true;
   return !scene.nodes.some(({ parentId }) => parentId === id);
 }

@@ -4,7 +4,6 @@ import { BLACK } from './colors';
 import { createPolylinePath, createRectPath } from './path';
 import type { PathPrimitive, Scene, SceneNode } from './scene';
 
-const OUTLINE_OPACITY = 0.3;
 const MIN_OUTLINE_PX = 0.4;
 const MAX_TEXT_BAR_COUNT = 3;
 
@@ -15,31 +14,36 @@ interface NodeGroup {
   data: string;
 }
 
-/** Draws a view in low detail with a few paths: boxes in their colors, bars for text, and plain lines. */
-export const buildOverview = memoizeByIdentity((scene: Scene): PathPrimitive[] => {
+interface OverviewPaths {
+  readonly boxes: readonly PathPrimitive[];
+  readonly textAndLines: readonly PathPrimitive[];
+}
+
+const getOverviewPaths = memoizeByIdentity((scene: Scene): OverviewPaths => {
   const boxes = groupNodes(scene.nodes).map(({ data, fill }): PathPrimitive => ({
     kind: 'path',
     data,
     fill,
     stroke: BLACK,
-    strokeOpacity: OUTLINE_OPACITY,
+    strokeOpacity: 0.3,
   }));
   const textBars = scene.nodes.flatMap(getTextBars).map(createRectPath).join('');
   const lines = scene.connections.map(({ points }) => createPolylinePath(points)).join('');
-  const paths: PathPrimitive[] = [
-    ...boxes,
+  const textAndLines: PathPrimitive[] = [
     { kind: 'path', data: textBars, fill: BLACK, fillOpacity: 0.2 },
     { kind: 'path', data: lines, stroke: BLACK, strokeOpacity: 0.7 },
   ];
-  return paths.filter(({ data }) => data !== '');
+  return { boxes, textAndLines: textAndLines.filter(({ data }) => data !== '') };
 });
 
-/** The overview for drawing at `zoom`, with the outlines of its boxes widened so that they stay visible. */
-export function getOverviewAt(scene: Scene, zoom: number): PathPrimitive[] {
+/**
+ * Draws a view in low detail with a few paths: boxes in their colors, bars for text, and plain lines.
+ * At a low `zoom` the outlines of the boxes widen, so that they stay visible.
+ */
+export function buildOverview(scene: Scene, zoom = 1): PathPrimitive[] {
+  const { boxes, textAndLines } = getOverviewPaths(scene);
   const strokeWidth = Math.max(1, MIN_OUTLINE_PX / zoom);
-  return buildOverview(scene).map((path) =>
-    path.strokeOpacity === OUTLINE_OPACITY ? { ...path, strokeWidth } : path,
-  );
+  return [...boxes.map((box) => ({ ...box, strokeWidth })), ...textAndLines];
 }
 
 /** Merging by color loses the paint order, so large boxes paint first and parents before their children. */

@@ -17,3 +17,8 @@ it('paints a shape above the larger one that it lies on', () => {
   ]);
   expect(buildOverview(scene).map(({ fill }) => fill)).toEqual(['#0000ff', '#ff0000']);
 });
+
+it('widens only the outlines of the boxes at a low zoom', () => {
+  const strokeWidths = buildOverview(createGridScene(4), 0.1).map(({ strokeWidth }) => strokeWidth);
+  expect(strokeWidths).toEqual([4, undefined, undefined]);
+});
