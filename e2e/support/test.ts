@@ -10,6 +10,9 @@ export const test = base.extend({
     });
     // Keeps a development server's hot reload from restarting the app during a test.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    // Playwright intercepts file choosers from the first listener on, and does not await that change.
+    // A listener added just before a key press can therefore miss the chooser that the key opens.
+    page.on('filechooser', () => {});
     await page.goto('/');
     await runTest(page);
     expect(problems).toEqual([]);
