@@ -1,4 +1,4 @@
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, type TapGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   Easing,
@@ -12,7 +12,7 @@ import { type CanvasFrame, panViewport, type Viewport, zoomViewport } from '@/li
 import type { Point, Rect } from '@/lib/geometry';
 
 /** Android's own double-tap timeout. */
-const DOUBLE_TAP_DELAY_MS = 300;
+export const DOUBLE_TAP_DELAY_MS = 300;
 const MAX_TAP_DISTANCE_PX = 12;
 const MIN_FLING_SPEED_PX_PER_S = 150;
 const INERTIA_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
@@ -26,6 +26,8 @@ interface CanvasGestureOptions {
   frame: CanvasFrame;
   /** Called once, after the last finger has lifted and any inertia has ended. */
   onMoveEnd: (viewport: Viewport) => void;
+  /** Called as soon as a finger lifts, before it is known whether `onTap` or `onDoubleTap` follows. */
+  onPress: (screenPoint: Point, viewport: Viewport) => void;
   onTap: (screenPoint: Point, viewport: Viewport) => void;
   onDoubleTap: (screenPoint: Point) => void;
 }
@@ -35,6 +37,7 @@ export function useCanvasGestures({
   bounds,
   frame,
   onMoveEnd,
+  onPress,
   onTap,
   onDoubleTap,
 }: CanvasGestureOptions): ComposedGesture {
@@ -105,12 +108,17 @@ export function useCanvasGestures({
       if (isSuccessful) scheduleOnRN(onDoubleTap, { x, y });
     });
 
-  const singleTap = Gesture.Tap()
-    .withTestId('canvas-tap')
-    .maxDistance(MAX_TAP_DISTANCE_PX)
-    .onEnd(({ x, y }, isSuccessful) => {
-      if (isSuccessful && !hasStoppedInertia.get()) scheduleOnRN(onTap, { x, y }, liveViewport.get());
-    });
+  const createTap = (testId: string, onEnd: CanvasGestureOptions['onTap']): TapGesture =>
+    Gesture.Tap()
+      .withTestId(testId)
+      .maxDistance(MAX_TAP_DISTANCE_PX)
+      .onEnd(({ x, y }, isSuccessful) => {
+        if (isSuccessful && !hasStoppedInertia.get()) scheduleOnRN(onEnd, { x, y }, liveViewport.get());
+      });
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, singleTap));
+  const taps = Gesture.Exclusive(doubleTap, createTap('canvas-tap', onTap));
+  return Gesture.Race(
+    Gesture.Simultaneous(pan, pinch),
+    Gesture.Simultaneous(createTap('canvas-press', onPress), taps),
+  );
 }

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { FADE_IN } from '@/components/ui/overlay';
 import { findItemAt } from '@/lib/diagram/hit-test';
 import { planDetail } from '@/lib/diagram/raster-plan';
-import type { Scene } from '@/lib/diagram/scene';
+import type { Scene, SceneItem } from '@/lib/diagram/scene';
 import { toDiagramPoint, type Viewport } from '@/lib/diagram/viewport';
 import type { Point } from '@/lib/geometry';
 import { useFind } from '@/store/find-store';
@@ -19,6 +19,7 @@ import { useCanvasAccessibility } from './use-canvas-accessibility';
 import { useCanvasGestures } from './use-canvas-gestures';
 import { useLiveViewport } from './use-live-viewport';
 import { useMouseWheel } from './use-mouse-wheel';
+import { usePressedItem } from './use-pressed-item';
 
 interface ViewCanvasProps {
   scene: Scene;
@@ -35,12 +36,17 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
   const { matchedNodeIds } = useFind();
   const accessibilityProps = useCanvasAccessibility(scene);
   const { liveViewport, settledViewport, commitViewport } = useLiveViewport(viewport);
+  const [pressedItem, setPressedItem] = usePressedItem();
   useMouseWheel();
   const plan = planDetail(scene, settledViewport, size, PixelRatio.get());
 
+  function findTappedItem(screenPoint: Point, tapViewport: Viewport): SceneItem | null {
+    return findItemAt(scene, toDiagramPoint(screenPoint, tapViewport, size), tapViewport.zoom);
+  }
+
   function handleTap(screenPoint: Point, tapViewport: Viewport): void {
     Keyboard.dismiss();
-    const item = findItemAt(scene, toDiagramPoint(screenPoint, tapViewport, size), tapViewport.zoom);
+    const item = findTappedItem(screenPoint, tapViewport);
     if (!item) actions.clearSelection();
     else if (matchedNodeIds.has(item.id)) actions.selectItem(item.id);
     else actions.activateItem(item.id);
@@ -51,6 +57,7 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
     bounds: scene.bounds,
     frame,
     onMoveEnd: commitViewport,
+    onPress: (screenPoint, tapViewport) => setPressedItem(findTappedItem(screenPoint, tapViewport)),
     onTap: handleTap,
     onDoubleTap: actions.toggleFit,
   });
@@ -76,7 +83,12 @@ export function ViewCanvas({ scene, viewport, showsGrid, showsMinimap }: ViewCan
             <Animated.View style={[styles.diagram, diagramToScreen]}>
               <OverviewLayer scene={scene} />
               <DetailLayer scene={scene} plan={plan} showsGrid={showsGrid} />
-              <HighlightLayer scene={scene} raster={plan} selectedItem={selectedItem} />
+              <HighlightLayer
+                scene={scene}
+                raster={plan}
+                selectedItem={selectedItem}
+                pressedItem={pressedItem}
+              />
             </Animated.View>
           </Animated.View>
         </View>
