@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import sampleAsset from '@/assets/sample/harbor-books.archimate';
+import type { Language } from '@/lib/language';
 import type { ModelFile } from '@/lib/library/model-file';
 import type { OpenedModel } from '@/lib/library/model-library';
 import { OpenFlow, type OpenStatus } from '@/lib/library/open-flow';
@@ -60,6 +61,7 @@ export function OpenModelProvider({ children }: { children: ReactNode }): ReactN
     if (pathname === '/') setOpenedModel(null);
   }
   useCacheWrite(pathname === '/' ? null : openedModel);
+  useLanguageReload(openedModel, language, setOpenedModel);
 
   const openIncomingFile = useEffectEvent((source: SourceFile) => void flow.openSource(source, language));
   useEffect(() => incomingFiles.subscribe((source) => openIncomingFile(source)), [incomingFiles]);
@@ -94,6 +96,28 @@ function useCacheWrite(visibleModel: OpenedModel | null): void {
       abortController.abort();
     };
   }, [library, visibleModel]);
+}
+
+/** Reads an exchange file again after `language` changes, because it can hold its text in several languages. */
+function useLanguageReload(
+  openedModel: OpenedModel | null,
+  language: Language,
+  onReload: (reloadedModel: OpenedModel) => void,
+): void {
+  const library = useModelLibrary();
+  useEffect(() => {
+    if (openedModel?.file.format !== 'exchange' || openedModel.language === language) return;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    library.reopenModel(openedModel.file.id, { language, signal }).then(
+      (reloadedModel) => {
+        if (!signal.aborted) onReload(reloadedModel);
+      },
+      // The model stays open in its previous language.
+      () => {},
+    );
+    return () => abortController.abort();
+  }, [library, openedModel, language, onReload]);
 }
 
 function createSampleSource(assetReader: AssetReader): SourceFile {

@@ -16,6 +16,7 @@ import {
   getCurrentView,
   getVisiblePanels,
   type PanelName,
+  resolveCamera,
   type Subject,
 } from '@/lib/workspace/workspace-state';
 
@@ -51,7 +52,7 @@ const [ModelContext, useModel] = createRequiredContext<Model>('WorkspaceProvider
 export { useModel, useWorkspace, useWorkspaceActions };
 
 interface WorkspaceProviderProps {
-  /** Read on mount only. Give the provider a `key` per model. */
+  /** A new value must have the same IDs, as the same file in another language does. Give the provider a `key` per file. */
   model: Model;
   modelName: string;
   lastViewId: string | null;
@@ -66,6 +67,7 @@ export function WorkspaceProvider({
 }: WorkspaceProviderProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const [state, setState] = useState(() => createWorkspaceState(model, lastViewId, { width, height }));
+  if (model !== state.model) setState(resolveCamera({ ...state, model }));
   const [actions] = useState(() => bindTransitions(setState));
   const { selectedItemId, camera } = getCurrentEntry(state.history);
   const scene = getCurrentScene(state);

@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import { MAX_FILE_BYTES } from '@/lib/formats/read-error';
 import { PROGRESS_DELAY_MS } from '@/lib/library/open-flow';
 import { createFakeServices, createFakeSourceFile } from '@/test/fakes/services';
+import { writeExchangeItem, writeExchangeModel } from '@/test/fixtures/exchange-file';
 import { createModelSource, createPendingSource, writeModelWithViews } from '@/test/fixtures/library';
+import { writeTextTag } from '@/test/fixtures/native-file';
 import { pressKey } from '@/test/render-app';
 import { advanceTime, launchApp, listRouteNames, pressControl } from '@/test/render-routes';
 
@@ -179,6 +181,52 @@ describe('a hand-off', () => {
     await pressKeyAndSettle(services, 'Escape');
 
     expectWorkspace('Ferry 1');
+  });
+});
+
+describe('a change of language with an exchange file open', () => {
+  const writeView = (englishName, germanName) =>
+    writeExchangeItem(
+      'view',
+      'Diagram',
+      { id: englishName },
+      writeTextTag('name', englishName, { 'xml:lang': 'en' }),
+      writeTextTag('name', germanName, { 'xml:lang': 'de' }),
+    );
+  const content = writeExchangeModel({
+    views: [writeView('Loans', 'Ausleihe'), writeView('Stock', 'Bestand')],
+  });
+  let services;
+
+  async function changeLanguage(language) {
+    act(() => services.appLocale.changeInSystemSettings(language));
+    await advanceTime();
+  }
+
+  beforeEach(async () => {
+    services = await launchApp();
+    await pickFile(services, createFakeSourceFile('library.xml', content));
+    await pressKeyAndSettle(services, 'PageDown');
+  });
+
+  it('shows the current view in that language', async () => {
+    await changeLanguage('de');
+
+    expectWorkspace('Bestand');
+  });
+
+  it('keeps the history', async () => {
+    await changeLanguage('de');
+    await pressControl('Zurück');
+
+    expectWorkspace('Ausleihe');
+  });
+
+  it('keeps the model open if its copy cannot be read again', async () => {
+    services.documentStore.files.clear();
+    await changeLanguage('de');
+
+    expectWorkspace('Stock');
   });
 });
 
