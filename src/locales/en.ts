@@ -1,3 +1,5 @@
+import { VIEWPOINT_NAMES } from '@/lib/model/viewpoints';
+
 export const en = {
   common: {
     appName: 'Loggia',
@@ -114,6 +116,7 @@ export const en = {
       canvasBlock: 'Block',
       canvasSticky: 'Sticky note',
     },
+    viewpoints: VIEWPOINT_NAMES,
     viewTypes: {
       archimate: 'View',
       sketch: 'Sketch',
@@ -386,10 +389,7 @@ export const en = {
       openFirst: 'Go to a view',
       nowhere: 'Not on any view',
     },
-    notices: {
-      onNoView: 'No view in this model shows it.',
-      noShapes: 'This view has no shapes.',
-    },
+    noShapes: 'This view has no shapes.',
     warningCount: { one: '%{count} warning', other: '%{count} warnings' },
     copyId: 'Copy ID',
     idCopied: 'ID copied',

@@ -1,6 +1,7 @@
 import type { SceneItem } from '@/lib/diagram/scene';
 import { getConcept } from '@/lib/model/lookup';
 import type { Concept, Model, Relationship, View } from '@/lib/model/model';
+import { findViewpointId } from '@/lib/model/viewpoints';
 
 import type { Translate } from './translator';
 
@@ -13,6 +14,12 @@ export function getTypeName(item: Concept | View, t: Translate): string {
     case 'view':
       return t(`archimate.viewTypes.${item.type}`);
   }
+}
+
+/** A viewpoint that the standard does not define keeps `name`, which is its name in the file. */
+export function getViewpointName(name: string, t: Translate): string {
+  const viewpointId = findViewpointId(name);
+  return viewpointId ? t(`archimate.viewpoints.${viewpointId}`) : name;
 }
 
 /** An unnamed item is shown by its type. */

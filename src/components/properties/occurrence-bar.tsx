@@ -24,7 +24,8 @@ export function OccurrenceBar({ subject, navigation }: OccurrenceBarProps): Reac
   const { t } = useTranslator();
   const { model, view, selectedItem } = useWorkspace();
   const { revealItem } = useWorkspaceActions();
-  if (!view || subject.kind === 'model' || subject.kind === 'view') return null;
+  if (subject.kind === 'model' || subject.kind === 'view') return null;
+  if (!view) return <Bar message={t('properties.occurrence.nowhere')} />;
 
   const itemIds = listSubjectItemIds(model, subject, view);
   if (itemIds.length === 0) {

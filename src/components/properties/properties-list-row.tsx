@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { Radius, Sizes, Spacing } from '@/constants/theme';
 import type { View } from '@/lib/model/model';
 import type { PropertiesRow, SectionName } from '@/lib/properties/rows';
+import { getViewpointName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 
 import { IdRow } from './id-row';
@@ -45,10 +46,10 @@ export function PropertiesListRow({
           {row.text}
         </AppText>
       );
-    case 'notice':
+    case 'noShapes':
       return (
         <AppText color="textMuted" style={styles.text}>
-          {t(`properties.notices.${row.notice}`)}
+          {t('properties.noShapes')}
         </AppText>
       );
     case 'detail':
@@ -58,6 +59,8 @@ export function PropertiesListRow({
           value={typeof row.value === 'number' ? formatNumber(row.value) : row.value}
         />
       );
+    case 'viewpoint':
+      return <TableRow name={t('properties.details.viewpoint')} value={getViewpointName(row.viewpoint, t)} />;
     case 'accessType':
       return (
         <TableRow

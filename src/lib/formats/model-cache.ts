@@ -10,7 +10,7 @@ import { decodeInChunks } from './decode-chunks';
 // each image. All but the images are JSON.
 
 /** Increment when the layout changes, or when the reader gives another Model for the same file. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 /** The maximum number of items per section, which keeps each `JSON.stringify` call short. */
 const SECTION_SIZE_BY_COLLECTION = { folders: 500, elements: 500, relationships: 500, views: 1 };

@@ -96,7 +96,6 @@ function createViewsSection(model: Model, concept: Concept, language: Language):
   const countsByViewId = new Map(
     getOccurrences(model, concept.id).map(({ viewId, itemIds }) => [viewId, itemIds.length]),
   );
-  if (countsByViewId.size === 0) return { name: 'views', rows: [{ kind: 'notice', notice: 'onNoView' }] };
   const rows = listViewsInBrowserOrder(model, language).flatMap((view): RowContent[] => {
     const occurrenceCount = countsByViewId.get(view.id);
     return occurrenceCount ? [{ kind: 'view', view, occurrenceCount }] : [];

@@ -23,13 +23,14 @@ export type TitledSectionName = Exclude<SectionName, 'text' | 'documentation'>;
 
 export type Direction = 'outgoing' | 'incoming';
 export type EndRole = 'source' | 'target';
-export type DetailName = 'folder' | 'viewpoint' | 'strength' | 'elements' | 'relationships' | 'views';
+export type DetailName = 'folder' | 'strength' | 'elements' | 'relationships' | 'views';
 
 export type RowContent =
   | { readonly kind: 'header'; readonly section: TitledSectionName; readonly count?: number }
   | { readonly kind: 'toggle'; readonly section: SectionName; readonly isExpanded: boolean }
   | { readonly kind: 'text'; readonly text: string }
   | { readonly kind: 'detail'; readonly name: DetailName; readonly value: string | number }
+  | { readonly kind: 'viewpoint'; readonly viewpoint: string }
   | { readonly kind: 'accessType'; readonly accessType: AccessType }
   | { readonly kind: 'property'; readonly property: Property; readonly displayedValue: string }
   | {
@@ -46,7 +47,7 @@ export type RowContent =
     }
   | { readonly kind: 'item'; readonly item: SceneItem; readonly viewId: string; readonly role?: EndRole }
   | { readonly kind: 'view'; readonly view: View; readonly occurrenceCount: number }
-  | { readonly kind: 'notice'; readonly notice: 'onNoView' | 'noShapes' }
+  | { readonly kind: 'noShapes' }
   | { readonly kind: 'warnings'; readonly count: number }
   | { readonly kind: 'id'; readonly id: string };
 

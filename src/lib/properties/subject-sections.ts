@@ -55,7 +55,7 @@ function buildViewSections(model: Model, view: View): Section[] {
   const folderPath = formatFolderPath(model, view);
   const details: RowContent[] = [];
   if (folderPath) details.push({ kind: 'detail', name: 'folder', value: folderPath });
-  if (view.viewpoint) details.push({ kind: 'detail', name: 'viewpoint', value: view.viewpoint });
+  if (view.viewpoint) details.push({ kind: 'viewpoint', viewpoint: view.viewpoint });
   const shapes = getNodesInReadingOrder(scene).map((node) => createItemRow(scene, node));
   return [
     createTextSection('documentation', view.documentation),
@@ -63,7 +63,7 @@ function buildViewSections(model: Model, view: View): Section[] {
     createPropertiesSection(view.properties),
     shapes.length > 0
       ? createListSection('shapes', shapes)
-      : { name: 'shapes', rows: [{ kind: 'notice', notice: 'noShapes' }] },
+      : { name: 'shapes', rows: [{ kind: 'noShapes' }] },
     createNameSection(view.name),
     createIdSection(view.id),
   ];

@@ -32,6 +32,12 @@ describe('an element', () => {
     ].forEach(expectText);
   });
 
+  it('says that it is on no view in a model without views', async () => {
+    await renderWorkspace({ model: createModel({ elements: [createElement({ id: 'clerk' })] }) });
+    act(() => getWorkspace().actions.showProperties({ kind: 'concept', id: 'clerk' }));
+    expectText('Not on any view');
+  });
+
   it('copies its ID', async () => {
     const { clipboard } = await openItem('packing-node');
     pressButton('Copy ID');

@@ -1,4 +1,5 @@
 import type { View } from '../../model/model';
+import { findViewpointId, VIEWPOINT_NAMES } from '../../model/viewpoints';
 import type { DraftView } from '../model-draft';
 import { findChild, type XmlElement } from '../xml/xml-element';
 import { readNativeDiagram, type DiagramContext } from './native-diagram';
@@ -11,14 +12,6 @@ const VIEW_TYPE_BY_NAME = new Map<string, View['type']>([
   ['DiagramModel', 'archimate'],
   ['SketchModel', 'sketch'],
   ['CanvasModel', 'canvas'],
-]);
-
-/** The name of every other viewpoint is its ID in title case. */
-const VIEWPOINT_NAME_BY_ID = new Map([
-  ['capability', 'Capability Map'],
-  ['resource', 'Resource Map'],
-  ['implementation_deployment', 'Implementation and Deployment'],
-  ['implementation_migration', 'Implementation and Migration'],
 ]);
 
 /** Views, elements and relationships all have the tag `element`. */
@@ -34,17 +27,15 @@ export function readNativeView(xml: XmlElement, typeName: string, context: Diagr
     kind: 'view',
     type: type ?? 'archimate',
     folderId: null,
-    viewpoint: getViewpointName(xml.attributes.viewpoint),
+    viewpoint: readViewpointName(xml.attributes.viewpoint),
     router: xml.attributes.connectionRouterType === MANHATTAN_ROUTER_TYPE ? 'manhattan' : 'manual',
     ...readNativeDiagram(xml, context),
   };
 }
 
 /** The numeric viewpoints of ArchiMate 2 have no counterpart. */
-function getViewpointName(id: string | undefined): string | null {
+function readViewpointName(id: string | undefined): string | null {
   if (!id || /^\d+$/.test(id)) return null;
-  return (
-    VIEWPOINT_NAME_BY_ID.get(id) ??
-    id.replace(/_/g, ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase())
-  );
+  const viewpointId = findViewpointId(id);
+  return viewpointId ? VIEWPOINT_NAMES[viewpointId] : id;
 }
