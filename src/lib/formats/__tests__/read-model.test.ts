@@ -90,6 +90,7 @@ describe('variations of a file', () => {
   it.each([
     ['references', 'a &lt;b> &amp;lt; &#x41;', 'a <b> &lt; A'],
     ['an escaped line end', 'a&#xD;\r\nb', 'a\nb'],
+    ['a greater-than sign before trailing spaces', 'a >  ', 'a >  '],
     ['the end delimiter of CDATA', 'a]]>b]]', 'a]]>b]]'],
     ['CDATA between references', '&amp;<![CDATA[&amp; &]]>&amp;', '&&amp; &&'],
   ])('keep text with %s', async (_name, markup, documentation) => {
