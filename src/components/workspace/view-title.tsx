@@ -7,14 +7,17 @@ import { MiddleTruncatedText } from '@/components/ui/middle-truncated-text';
 import { Toolbar } from '@/components/ui/toolbar';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_TOOLBAR_FONT_SCALE, Radius, Sizes, Spacing } from '@/constants/theme';
+import { type TextVariant, TextVariants } from '@/constants/typography';
 import { useLayout } from '@/hooks/use-layout';
+import { measureText } from '@/lib/diagram/text';
 import { getFolderPath, PATH_SEPARATOR } from '@/lib/model/lookup';
 import { splitIntoTwoLines } from '@/lib/split-title';
 import { getDisplayName } from '@/locales/item-names';
 import { useTranslator } from '@/store/language-store';
 import { useWorkspace, useWorkspaceActions } from '@/store/workspace-store';
 
-const CHARACTER_WIDTH = 7.5;
+/** The interface font in semibold is about this much wider than the diagram font in bold. */
+const FONT_WIDTH_RATIO = 1.05;
 /** The part of a phone's top bar that the title's text cannot use. */
 const CONTROLS_WIDTH = 190;
 
@@ -27,9 +30,7 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
   const { model, modelName, view } = useWorkspace();
   const { showProperties } = useWorkspaceActions();
   const title = view ? getDisplayName(view, t) : modelName;
-  const { width } = useWindowDimensions();
-  const isTooLong = useLayout() === 'portrait' && title.length * CHARACTER_WIDTH > width - CONTROLS_WIDTH;
-  const lines = isTooLong ? splitIntoTwoLines(title) : [title];
+  const lines = useTwoLines(title);
 
   return (
     <Toolbar style={style}>
@@ -39,15 +40,17 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
         style={styles.button}
       >
         <View style={styles.texts}>
-          {lines.map((line, index) => (
-            <MiddleTruncatedText
-              key={index}
-              text={line}
-              variant={lines.length > 1 ? 'captionStrong' : 'heading'}
-              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-            />
-          ))}
-          {view && lines.length === 1 && (
+          {lines && (
+            <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
+              {lines[0]}
+            </AppText>
+          )}
+          <MiddleTruncatedText
+            text={lines ? lines[1] : title}
+            variant={lines ? 'captionStrong' : 'heading'}
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          />
+          {view && !lines && (
             <AppText
               variant="caption"
               color="textMuted"
@@ -63,6 +66,21 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
       </Touchable>
     </Toolbar>
   );
+}
+
+/** Returns `null` if the title needs, or has room for, only one line. */
+function useTwoLines(title: string): [string, string] | null {
+  const { width, fontScale } = useWindowDimensions();
+  const layout = useLayout();
+
+  function fitsLine(line: string, variant: TextVariant): boolean {
+    const fontSize = TextVariants[variant].fontSize * Math.min(fontScale, MAX_TOOLBAR_FONT_SCALE);
+    const style = { fontSize, isBold: true, isItalic: false };
+    return measureText(line, style) * FONT_WIDTH_RATIO <= width - CONTROLS_WIDTH;
+  }
+
+  if (layout !== 'portrait' || fitsLine(title, 'heading')) return null;
+  return splitIntoTwoLines(title, (line) => fitsLine(line, 'captionStrong'));
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ const DEFAULT_FALLBACK_ADVANCE = 0.6;
 
 const advanceTables: Partial<Record<FontVariant, Map<number, number>>> = {};
 
-function getFontVariant({ isBold, isItalic }: TextStyle): FontVariant {
+function getFontVariant({ isBold, isItalic }: Pick<TextStyle, 'isBold' | 'isItalic'>): FontVariant {
   if (isBold) return isItalic ? 'boldItalic' : 'bold';
   return isItalic ? 'italic' : 'regular';
 }
@@ -52,7 +52,7 @@ function estimateAdvance(codePoint: number): number {
 }
 
 /** The width of one line of `text`: the sum of its advance widths, without kerning. */
-export function measureText(text: string, style: TextStyle): number {
+export function measureText(text: string, style: Omit<TextStyle, 'color'>): number {
   const variant = getFontVariant(style);
   const table = (advanceTables[variant] ??= createAdvanceTable(variant));
   let width = 0;
