@@ -1,3 +1,6 @@
+/** Bounds the search for the second line in a text of zero-width characters. */
+const MAX_LINE_LENGTH = 100;
+
 /**
  * Splits at the space nearest to the middle, or later if the second line would not fit. Only the first line can then
  * overflow, so a long title has one ellipsis and keeps both its start and its end.
@@ -19,8 +22,9 @@ function findMiddleIndex(characters: readonly string[]): number {
 
 /** Returns the start of the longest suffix that fits a line, at a word if the suffix contains the start of one. */
 function findLastLineIndex(characters: readonly string[], fitsLine: (line: string) => boolean): number {
+  const minIndex = Math.max(0, characters.length - MAX_LINE_LENGTH);
   let index = characters.length;
-  while (index > 0 && fitsLine(characters.slice(index - 1).join(''))) index--;
+  while (index > minIndex && fitsLine(characters.slice(index - 1).join(''))) index--;
   if (index === 0) return 0;
   const spaceIndex = characters.indexOf(' ', index - 1);
   return spaceIndex === -1 ? index : spaceIndex;

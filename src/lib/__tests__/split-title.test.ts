@@ -15,7 +15,7 @@ it.each([
 it.each([
   [
     'Order handling at the northern depot during the holidays (draft)',
-    ['Order handling at the northern depot during the', 'holidays (draft)'],
+    ['Order handling at the northern depot during', 'the holidays (draft)'],
   ],
   [
     'Order_handling_at_the_northern_depot_during_holidays',
@@ -23,4 +23,9 @@ it.each([
   ],
 ])('lets only the first line of "%s" overflow', (text, expected) => {
   expect(splitIntoTwoLines(text, fitsLine)).toEqual(expected);
+});
+
+it('limits the second line if characters have no width', () => {
+  const [, secondLine] = splitIntoTwoLines('\u200b'.repeat(10_000), () => true);
+  expect(secondLine).toHaveLength(100);
 });
