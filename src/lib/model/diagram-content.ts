@@ -53,6 +53,17 @@ export interface LegendOptions {
   readonly sortOrder: 'name' | 'layer';
 }
 
+export const DEFAULT_LEGEND_OPTIONS: LegendOptions = {
+  showsElements: true,
+  showsRelationships: true,
+  showsElementSpecializations: true,
+  showsRelationshipSpecializations: true,
+  rowsPerColumn: 15,
+  columnWidthOffset: 0,
+  hasColoredIcons: true,
+  sortOrder: 'layer',
+};
+
 export interface DiagramNode extends DiagramItemFields {
   readonly kind: NodeKind;
   /** The element's ID for kind `element`, the target view's ID for kind `viewRef`. */

@@ -1,5 +1,5 @@
 import { containsRect, intersectsRect, type Rect, type Size } from '@/lib/geometry';
-import type { DiagramNode, LegendOptions } from '@/lib/model/diagram-content';
+import { DEFAULT_LEGEND_OPTIONS, type DiagramNode, type LegendOptions } from '@/lib/model/diagram-content';
 import { LAYERS } from '@/lib/model/element-types';
 import type { Concept, Model, View } from '@/lib/model/model';
 import { BLACK, getDefaultFillColor } from '../colors';
@@ -23,16 +23,6 @@ interface LegendLayout {
   readonly columnWidth: number;
 }
 
-const DEFAULT_OPTIONS: LegendOptions = {
-  showsElements: true,
-  showsRelationships: true,
-  showsElementSpecializations: true,
-  showsRelationshipSpecializations: true,
-  rowsPerColumn: 15,
-  columnWidthOffset: 0,
-  hasColoredIcons: true,
-  sortOrder: 'layer',
-};
 const EMPTY_SIZE = { width: 210, height: 320 };
 const MARGIN = 5;
 const ICON_SIZE = 22;
@@ -73,7 +63,7 @@ function getSortRank({ concept }: LegendEntry, { sortOrder }: LegendOptions): nu
 }
 
 function layoutLegend(node: DiagramNode, model: Model, view: View): LegendLayout {
-  const options = node.legend ?? DEFAULT_OPTIONS;
+  const options = node.legend ?? DEFAULT_LEGEND_OPTIONS;
   const style = getTextStyle(node);
   const entriesByKey = new Map<string, LegendEntry>();
   for (const concept of getViewConcepts(model, view)) {

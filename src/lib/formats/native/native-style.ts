@@ -1,10 +1,11 @@
 import { clamp, type Point } from '../../geometry';
-import type {
-  DiagramConnection,
-  DiagramNode,
-  HexColor,
-  LegendOptions,
-  PlainLineEnd,
+import {
+  DEFAULT_LEGEND_OPTIONS,
+  type DiagramConnection,
+  type DiagramNode,
+  type HexColor,
+  type LegendOptions,
+  type PlainLineEnd,
 } from '../../model/diagram-content';
 import { parseFontSize, parseLineWidth, parseNumber, parseOpacity } from '../values';
 import type { XmlAttributes } from '../xml/xml-element';
@@ -24,10 +25,10 @@ const SOURCE_END_BITS = { filled: 8, open: 128, hollow: 32 };
 const TARGET_END_BITS = { filled: 1, open: 64, hollow: 16 };
 const DIRECTION_BITS = { north: 1, south: 4, west: 8, east: 16 };
 const LEGEND_BITS = {
-  elements: 1,
-  relationships: 2,
-  elementSpecializations: 4,
-  relationshipSpecializations: 8,
+  showsElements: 1,
+  showsRelationships: 2,
+  showsElementSpecializations: 4,
+  showsRelationshipSpecializations: 8,
 };
 
 /** Returns the entry of `table` whose index is the number `text`. */
@@ -97,19 +98,23 @@ function parseLabelDirection(bits: number): Point | undefined {
   return x !== 0 || y !== 0 ? { x, y } : undefined;
 }
 
-/** `text` has the form `display=15,rows=15,offset=0,color=1,sort=1`, and these values are the defaults. */
+/** `text` has the form `display=15,rows=15,offset=0,color=1,sort=1`, and any of its fields can be absent. */
 function parseLegendOptions(text: string): LegendOptions {
-  const getOption = (name: string, defaultValue: number): number =>
-    parseNumber(new RegExp(`${name}=(-?\\d+)`).exec(text)?.[1]) ?? defaultValue;
-  const displayBits = getOption('display', 15);
+  const defaults = DEFAULT_LEGEND_OPTIONS;
+  const getField = (name: string): number | undefined =>
+    parseNumber(new RegExp(`${name}=(-?\\d+)`).exec(text)?.[1]);
+  const displayBits = getField('display');
+  const color = getField('color');
+  const isShown = (flag: keyof typeof LEGEND_BITS): boolean =>
+    displayBits === undefined ? defaults[flag] : (displayBits & LEGEND_BITS[flag]) !== 0;
   return {
-    showsElements: (displayBits & LEGEND_BITS.elements) !== 0,
-    showsRelationships: (displayBits & LEGEND_BITS.relationships) !== 0,
-    showsElementSpecializations: (displayBits & LEGEND_BITS.elementSpecializations) !== 0,
-    showsRelationshipSpecializations: (displayBits & LEGEND_BITS.relationshipSpecializations) !== 0,
-    rowsPerColumn: clamp(getOption('rows', 15), 1, 100),
-    columnWidthOffset: clamp(getOption('offset', 0), -200, 200),
-    hasColoredIcons: getOption('color', 1) !== 0,
-    sortOrder: getOption('sort', 1) === 0 ? 'name' : 'layer',
+    showsElements: isShown('showsElements'),
+    showsRelationships: isShown('showsRelationships'),
+    showsElementSpecializations: isShown('showsElementSpecializations'),
+    showsRelationshipSpecializations: isShown('showsRelationshipSpecializations'),
+    rowsPerColumn: clamp(getField('rows') ?? defaults.rowsPerColumn, 1, 100),
+    columnWidthOffset: clamp(getField('offset') ?? defaults.columnWidthOffset, -200, 200),
+    hasColoredIcons: color === undefined ? defaults.hasColoredIcons : color !== 0,
+    sortOrder: getField('sort') === 0 ? 'name' : defaults.sortOrder,
   };
 }

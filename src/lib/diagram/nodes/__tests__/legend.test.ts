@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { DEFAULT_LEGEND_OPTIONS } from '@/lib/model/diagram-content';
 import {
   createConnection,
   createElement,
@@ -9,17 +10,6 @@ import {
 
 import { buildTestNode } from './build-test-node';
 
-const OPTIONS = {
-  showsElements: true,
-  showsRelationships: true,
-  showsElementSpecializations: true,
-  showsRelationshipSpecializations: true,
-  rowsPerColumn: 15,
-  columnWidthOffset: 0,
-  hasColoredIcons: true,
-  sortOrder: 'layer',
-};
-
 function buildLegend(options = {}, overrides = {}) {
   const elements = [
     createElement({ id: 'server', type: 'Node', specialization: 'App server' }),
@@ -28,7 +18,13 @@ function buildLegend(options = {}, overrides = {}) {
     createElement({ id: 'resource', type: 'Resource' }),
   ];
   return buildTestNode(
-    { kind: 'legend', width: null, height: null, legend: { ...OPTIONS, ...options }, ...overrides },
+    {
+      kind: 'legend',
+      width: null,
+      height: null,
+      legend: { ...DEFAULT_LEGEND_OPTIONS, ...options },
+      ...overrides,
+    },
     {
       elements: [...elements, createElement({ id: 'unused', type: 'Goal' })],
       relationships: [createRelationship({ type: 'access' })],
@@ -57,7 +53,7 @@ describe('a legend', () => {
   it('sorts the types of one layer by name', () => {
     const elements = ['Node', 'Artifact'].map((type) => createElement({ id: type, type }));
     const nodes = elements.map(({ id }) => createNode({ id: `${id}-node`, refId: id }));
-    const legend = buildTestNode({ kind: 'legend', legend: OPTIONS }, { elements }, { nodes });
+    const legend = buildTestNode({ kind: 'legend', legend: DEFAULT_LEGEND_OPTIONS }, { elements }, { nodes });
     expect(getLines(legend).map((line) => line.text)).toEqual(['Artifact', 'Node']);
   });
 
