@@ -30,7 +30,7 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
   const { model, modelName, view } = useWorkspace();
   const { showProperties } = useWorkspaceActions();
   const title = view ? getDisplayName(view, t) : modelName;
-  const lines = useTwoLines(title);
+  const lines = useTitleLines(title);
 
   return (
     <Toolbar style={style}>
@@ -69,7 +69,7 @@ export function ViewTitle({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
 }
 
 /** Returns `null` if the title needs, or has room for, only one line. */
-function useTwoLines(title: string): [string, string] | null {
+function useTitleLines(title: string): [string, string] | null {
   const { width, fontScale } = useWindowDimensions();
   const layout = useLayout();
 

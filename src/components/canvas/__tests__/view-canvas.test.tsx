@@ -22,11 +22,19 @@ it('marks a shape as soon as the finger lifts', async () => {
   expect(screen.getByTestId('press-mark')).toBeOnTheScreen();
 });
 
-it('removes the mark and selects nothing if no single tap follows', async () => {
-  await fireGestureOnNode('canvas-press');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  expect(screen.queryByTestId('press-mark')).toBeNull();
-  expect(getWorkspace().selectedItem).toBeNull();
+describe('after a press that no single tap follows', () => {
+  beforeEach(async () => {
+    await fireGestureOnNode('canvas-press');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  });
+
+  it('removes the mark', () => {
+    expect(screen.queryByTestId('press-mark')).toBeNull();
+  });
+
+  it('selects nothing', () => {
+    expect(getWorkspace().selectedItem).toBeNull();
+  });
 });
 
 it('selects a shape on a single tap', async () => {
